@@ -1,0 +1,39 @@
+import { en as shared } from '@evenhouse/core/locales/en/index';
+import { auth } from './auth';
+import { balances } from './balances';
+import { bills } from './bills';
+import { chat } from './chat';
+import { chores } from './chores';
+import { common } from './common';
+import { discover } from './discover';
+import { expenses } from './expenses';
+import { houses } from './houses';
+import { imports } from './imports';
+import { inbox } from './inbox';
+import { photos } from './photos';
+import { premium } from './premium';
+import { settings } from './settings';
+import { stats } from './stats';
+import { sync } from './sync';
+import { todos } from './todos';
+
+export const en = {
+  ...shared,
+  common,
+  auth,
+  balances,
+  bills,
+  chat,
+  chores,
+  discover,
+  expenses,
+  houses,
+  imports,
+  inbox,
+  photos,
+  premium,
+  settings,
+  stats,
+  sync,
+  todos,
+};

@@ -1,0 +1,7 @@
+import type { Routes } from '../../navigation/routeTypes';
+
+export type ChatParams = {
+  Chat: undefined;
+};
+
+export const chatRoutes: Routes<ChatParams> = {};

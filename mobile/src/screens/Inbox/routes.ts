@@ -1,0 +1,7 @@
+import type { Routes } from '../../navigation/routeTypes';
+
+export type InboxParams = {
+  Inbox: undefined;
+};
+
+export const inboxRoutes: Routes<InboxParams> = {};

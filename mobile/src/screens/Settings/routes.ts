@@ -1,0 +1,7 @@
+import type { Routes } from '../../navigation/routeTypes';
+
+export type SettingsParams = {
+  Settings: undefined;
+};
+
+export const settingsRoutes: Routes<SettingsParams> = {};

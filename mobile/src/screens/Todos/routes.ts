@@ -1,0 +1,7 @@
+import type { Routes } from '../../navigation/routeTypes';
+
+export type TodosParams = {
+  Todos: undefined;
+};
+
+export const todosRoutes: Routes<TodosParams> = {};
