@@ -9,6 +9,9 @@ export const CODE_MINUTES = 10;
 // bcrypt ignores whatever follows, so a longer password would be weaker than it looks.
 const MAX_PASSWORD_BYTES = 72;
 
+// Node, browsers and Hermes all have it, but core compiles without any platform's types.
+declare const TextEncoder: new () => { encode(text: string): Uint8Array };
+
 export const passwordField = z
   .string()
   .min(1)
