@@ -1,6 +1,6 @@
 import * as z from 'zod';
+import { MAX_AMOUNT_MINOR } from '../money/limits';
 
-export const MAX_AMOUNT_MINOR = 1e12;
 export const PAGE_SIZE = 50;
 
 // PostgreSQL stores neither NUL nor half of a surrogate pair.
@@ -19,7 +19,7 @@ export function textField(min: number, max: number): z.ZodString {
 /** Text that may be left out, null or blank, which all mean "none". */
 export function optionalTextField(
   max: number,
-): z.ZodType<string | null, string | null | undefined> & { _zod: { optin: 'optional' } } {
+): z.ZodPipe<z.ZodOptional<z.ZodNullable<z.ZodString>>, z.ZodTransform<string | null, string | null | undefined>> {
   return textField(0, max)
     .nullish()
     .transform((text) => text || null);

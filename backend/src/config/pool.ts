@@ -1,0 +1,20 @@
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+const { INT8, DATE, TIMESTAMPTZ } = pg.types.builtins;
+const parseInstant = pg.types.getTypeParser(TIMESTAMPTZ) as (text: string) => Date;
+
+/** Values as the API has them: integers as numbers, days and instants as ISO text. */
+export const apiTypes = new pg.TypeOverrides();
+apiTypes.setTypeParser(INT8, Number);
+apiTypes.setTypeParser(DATE, (text) => text);
+apiTypes.setTypeParser(TIMESTAMPTZ, (text) => parseInstant(text).toISOString());
+
+export function createPool(databaseUrl: string, log: Logger, config: pg.PoolConfig): pg.Pool {
+  const pool = new pg.Pool({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000, ...config });
+  const report = (error: Error): void => log.warn({ reason: error.message }, 'database connection lost');
+  pool.on('error', report);
+  // The pool listens to idle clients only; an unheard error on a busy one would end the process.
+  pool.on('connect', (client) => client.on('error', report));
+  return pool;
+}

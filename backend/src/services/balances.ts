@@ -1,0 +1,10 @@
+import type { Balances } from '@evenhouse/core/contracts/balances';
+import { planTransfers } from '@evenhouse/core/ledger/transfers';
+import { found } from '../appError';
+import type { Db } from '../config/database';
+import { readNets } from '../models/nets';
+
+export async function readBalances(db: Db, houseId: string): Promise<Balances> {
+  const { nets, plan } = found(await readNets(db, houseId));
+  return { nets, transfers: plan ?? planTransfers(nets) };
+}
