@@ -43,9 +43,10 @@ function toAscii(text: string): string {
 
 /** Only the house's own currency is dropped: "$5" in a EUR house is a mistake worth showing. */
 function withoutCurrency(text: string, { currency, locale }: AmountOptions): string {
-  const symbol = toAscii(currencySymbol(currency, locale)).toUpperCase();
+  const symbols = [locale, 'en'].map((tag) => toAscii(currencySymbol(currency, tag)).toUpperCase());
+  const bareSign = symbols.join('').match(/\p{Sc}/u) ?? [];
   const upper = text.toUpperCase();
-  for (const name of [currency, symbol, ...(symbol.match(/\p{Sc}/u) ?? [])]) {
+  for (const name of [currency, ...symbols, ...bareSign]) {
     if (upper.startsWith(name)) return upper.slice(name.length).trim();
     if (upper.endsWith(name)) return upper.slice(0, -name.length).trim();
   }
