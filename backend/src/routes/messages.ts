@@ -1,3 +1,15 @@
-import type { Route } from './route';
+import { deleteMessage, listMessages } from '@evenhouse/core/contracts/messages';
+import * as z from 'zod';
+import { selectMessages } from '../models/messages';
+import { readCursor, toPage } from '../models/paging';
+import { removeMessage } from '../services/messages';
+import { route, type Route } from './route';
 
-export const messagesRouter: Route[] = [];
+export const messagesRouter: Route[] = [
+  route(listMessages, async ({ app, houseId, query }) => {
+    const rows = await selectMessages(app.db, houseId, readCursor(query.cursor, z.int32()));
+    return toPage(rows, ({ seq }) => seq);
+  }),
+
+  route(deleteMessage, ({ write, params }) => write((tx) => removeMessage(tx, params.id))),
+];

@@ -1,27 +1,43 @@
-import type { NotifyPrefs } from '@evenhouse/core/contracts/user';
-import type { NoticeKind } from '@evenhouse/core/locales/catalog';
-import { insertNotifications } from '../models/notifications';
+import type { App } from '../app';
+import type { Db } from '../config/database';
+import {
+  insertNotifications,
+  type NewNotification,
+  type StoredNotice,
+} from '../models/notifications';
+import { queuePushes } from './push';
 import type { HouseTx } from './writeHouse';
 
-export interface Notice {
-  kind: NoticeKind;
-  /** The preference that can turn it off. */
-  category: keyof NotifyPrefs;
+export interface Notice extends Omit<NewNotification, 'houseId' | 'userId' | 'actorId'> {
   /** Whoever acted, has gone or has no account is left out. */
   to: string[];
-  /** Names the cause; a person is told once per key. */
-  key: string;
-  subject: { type: 'expense' | 'balances' | 'todo' | 'chore' | 'bill' | 'chat' | 'house'; id?: string };
-  /** For the text, which also gets `%{actor}`, `%{amount}` from `amountMinor` and `%{date}` from `day`. */
-  params?: Record<string, string | number>;
+}
+
+/**
+ * Stores notifications and queues their pushes. Answers with the new ones, which the caller hands
+ * to `app.realtime.notify` once they are committed.
+ */
+export async function recordNotifications(
+  app: App,
+  db: Db,
+  rows: NewNotification[],
+): Promise<StoredNotice[]> {
+  if (rows.length === 0) return [];
+  const stored = await insertNotifications(db, rows, app.clock.now());
+  await queuePushes(app, db, stored);
+  return stored;
 }
 
 export async function storeNotices(tx: HouseTx, notices: Notice[]): Promise<void> {
-  const listeners = tx.activeMembers.filter((member) => !member.nameOnly && member !== tx.actor);
+  const actorId = tx.actor.userId;
+  const listeners = tx.activeMembers.filter(
+    ({ nameOnly, userId }) => !nameOnly && userId !== actorId,
+  );
   const rows = notices.flatMap(({ to, ...notice }) =>
     listeners
       .filter(({ userId }) => to.includes(userId))
-      .map(({ userId }) => ({ ...notice, userId, houseId: tx.house.id, actorId: tx.actor.userId })),
+      .map(({ userId }) => ({ ...notice, userId, houseId: tx.house.id, actorId })),
   );
-  if (rows.length > 0) await insertNotifications(tx.db, rows, tx.now);
+  const stored = await recordNotifications(tx.app, tx.db, rows);
+  tx.afterCommit(() => tx.app.realtime.notify(stored));
 }
