@@ -9,7 +9,14 @@ export default defineConfig({
     projects: [
       { test: { name: 'core', include: ['core/test/**/*.test.ts'], testTimeout: 30_000 } },
       { test: { name: 'backend', include: ['backend/test/**/*.test.ts'], ...onRealServers } },
-      { test: { name: 'system', include: ['test/**/*.test.ts'], ...onRealServers } },
+      {
+        test: {
+          name: 'system',
+          include: ['test/**/*.test.ts'],
+          globalSetup: 'test/support/buildServerFirst.ts',
+          ...onRealServers,
+        },
+      },
     ],
   },
 });

@@ -1,10 +1,10 @@
 import { createSecretKey } from 'node:crypto';
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { fileURLToPath } from 'node:url';
 import cors from 'cors';
-import express from 'express';
+import express, { type RequestHandler } from 'express';
 import { pino } from 'pino';
 import type { App } from './app';
 import type { Clock } from './config/clock';
@@ -15,31 +15,62 @@ import { apiTypes, createPool } from './config/pool';
 import type { Settings } from './config/settings';
 import { startJobs } from './jobs/startJobs';
 import { errorHandler } from './middleware/errorHandler';
+import { health } from './middleware/health';
+import { requestLog } from './middleware/requestLog';
+import { securityHeaders } from './middleware/securityHeaders';
 import { createRealtime } from './realtime/createRealtime';
 import { apiRouter } from './routes/apiRouter';
 import type { Providers } from './services/providers';
 
 const MIGRATIONS_DIR = fileURLToPath(new URL('../migrations', import.meta.url));
 
+// A request gets long enough for a photo on a slow line; keep-alive outlasts a proxy's usual minute.
+const HTTP_TIMEOUTS = { headersTimeout: 20_000, requestTimeout: 120_000, keepAliveTimeout: 65_000 };
+const SHUTDOWN_GRACE_MS = 10_000;
+
 export interface ServerOptions {
   settings: Settings;
   clock: Clock;
   providers: Providers;
+  /** Answers every address outside the API. */
+  webApp?: RequestHandler;
 }
 
 export interface RunningServer {
   app: App;
   port: number;
+  /** Lets running requests and jobs finish, then releases every connection. */
   close(): Promise<void>;
 }
 
-export async function startServer({ settings, clock, providers }: ServerOptions): Promise<RunningServer> {
+/** A closing server waits for its connections, so end each one as soon as it has been answered. */
+async function drain(httpServer: Server, closing: Promise<void>): Promise<void> {
+  const sweep = setInterval(() => httpServer.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_GRACE_MS);
+  await closing.finally(() => {
+    clearInterval(sweep);
+    clearTimeout(deadline);
+  });
+}
+
+export async function startServer({
+  settings,
+  clock,
+  providers,
+  webApp,
+}: ServerOptions): Promise<RunningServer> {
   const log = pino({ level: settings.LOG_LEVEL });
   await migrate(settings.DATABASE_URL, MIGRATIONS_DIR, log);
 
-  const pool = createPool(settings.DATABASE_URL, log, { max: 10, types: apiTypes });
-  const web = express().disable('etag');
-  const httpServer = createServer(web);
+  const pool = createPool(settings.DATABASE_URL, log, {
+    max: settings.DATABASE_POOL_SIZE,
+    types: apiTypes,
+  });
+  const web = express()
+    .disable('etag')
+    .disable('x-powered-by')
+    .set('trust proxy', settings.TRUST_PROXY);
+  const httpServer = createServer(HTTP_TIMEOUTS, web);
   const base = {
     settings,
     clock,
@@ -51,8 +82,13 @@ export async function startServer({ settings, clock, providers }: ServerOptions)
   };
   const app: App = { ...base, realtime: createRealtime(httpServer, base) };
 
-  web.use('/api', cors({ maxAge: 7200 }), apiRouter(app));
-  web.use(errorHandler(log));
+  // Any origin may call: a session is a bearer token, which a browser never sends by itself.
+  const anyOrigin = cors({ maxAge: 7200 });
+  web.use(requestLog(log), securityHeaders);
+  web.use('/api', anyOrigin, apiRouter(app));
+  web.get('/health', anyOrigin, health(app.db));
+  if (webApp) web.use(webApp);
+  web.use(errorHandler);
 
   const stopJobs = await startJobs(app);
   await once(httpServer.listen(settings.PORT, settings.HOST), 'listening');
@@ -60,7 +96,7 @@ export async function startServer({ settings, clock, providers }: ServerOptions)
     app,
     port: (httpServer.address() as AddressInfo).port,
     async close(): Promise<void> {
-      await Promise.all([app.realtime.close(), stopJobs()]);
+      await Promise.all([drain(httpServer, app.realtime.close()), stopJobs()]);
       await pool.end();
     },
   };

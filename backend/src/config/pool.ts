@@ -10,9 +10,19 @@ apiTypes.setTypeParser(INT8, Number);
 apiTypes.setTypeParser(DATE, (text) => text);
 apiTypes.setTypeParser(TIMESTAMPTZ, (text) => parseInstant(text).toISOString());
 
+const TIMEOUTS: pg.PoolConfig = {
+  connectionTimeoutMillis: 10_000,
+  statement_timeout: 60_000,
+  // Frees a house's lock when the instance that holds it has lost its network.
+  idle_in_transaction_session_timeout: 60_000,
+  // The client's own limit, for a database that has gone silent.
+  query_timeout: 65_000,
+};
+
 export function createPool(databaseUrl: string, log: Logger, config: pg.PoolConfig): pg.Pool {
-  const pool = new pg.Pool({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000, ...config });
-  const report = (error: Error): void => log.warn({ reason: error.message }, 'database connection lost');
+  const pool = new pg.Pool({ connectionString: databaseUrl, ...TIMEOUTS, ...config });
+  const report = (error: Error): void =>
+    log.warn({ reason: error.message }, 'database connection lost');
   pool.on('error', report);
   // The pool listens to idle clients only; an unheard error on a busy one would end the process.
   pool.on('connect', (client) => client.on('error', report));

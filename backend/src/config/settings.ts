@@ -1,4 +1,15 @@
+import { config as loadEnvFile } from 'dotenv';
 import * as z from 'zod';
+import { identityProviderSchema } from './identityProviders';
+
+const jsonText = z.string().transform((text, context): unknown => {
+  try {
+    return JSON.parse(text);
+  } catch {
+    context.addIssue('is not JSON');
+    return z.NEVER;
+  }
+});
 
 const settingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
@@ -9,6 +20,10 @@ const settingsSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string(),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(1).default(1200),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+  // How many proxies stand in front, or their addresses and ranges.
+  TRUST_PROXY: z.union([z.coerce.number().int().min(0), z.string()]).default(0),
+  OIDC_PROVIDERS: jsonText.pipe(z.array(identityProviderSchema)).default([]),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 
@@ -20,6 +35,19 @@ export function parseSettings(env: Record<string, string | undefined>): Settings
     error: (issue) => (issue.input === undefined ? 'is missing' : undefined),
   });
   if (result.success) return result.data;
-  const problems = result.error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);
+  const problems = result.error.issues.map(
+    (issue) => `  ${issue.path.join('.')}: ${issue.message}`,
+  );
   throw new Error(['Check these settings (see .env.example):', ...problems].join('\n'));
+}
+
+/** For entry points: reads the environment and `.env`, or ends the process saying what is wrong. */
+export function loadSettings(): Settings {
+  loadEnvFile({ quiet: true });
+  try {
+    return parseSettings(process.env);
+  } catch (error) {
+    process.stderr.write(`${(error as Error).message}\n`);
+    process.exit(1);
+  }
 }

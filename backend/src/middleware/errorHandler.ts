@@ -22,7 +22,14 @@ const PASSING_MESSAGE = /connection terminated|connection error|timeout exceeded
 
 function toAppError(error: unknown, log: Logger): AppError {
   if (error instanceof AppError) return error;
-  const { message = '', stack, status = 500, limit = 0, code = '', constraint } = error as LibraryError;
+  const {
+    message = '',
+    stack,
+    status = 500,
+    limit = 0,
+    code = '',
+    constraint,
+  } = error as LibraryError;
   if (status === 413) {
     const size = limit >= 1e6 ? `${Math.round(limit / 1e6)} MB` : `${Math.round(limit / 1e3)} kB`;
     return new AppError(413, 'too_large', { limit: size });
@@ -36,20 +43,28 @@ function toAppError(error: unknown, log: Logger): AppError {
 }
 
 /** The reply to any failure, over HTTP or the socket. */
-export function describeError(error: unknown, t: Translate, log: Logger): { status: number; body: ErrorBody } {
+export function describeError(
+  error: unknown,
+  t: Translate,
+  log: Logger,
+): { status: number; body: ErrorBody } {
   if (error instanceof z.ZodError) {
     const fields = fieldErrors(error, t);
-    return { status: 400, body: { code: 'invalid_request', message: t('errors.invalid_request'), fields } };
+    return {
+      status: 400,
+      body: { code: 'invalid_request', message: t('errors.invalid_request'), fields },
+    };
   }
   const { status, code, details, field } = toAppError(error, log);
   const message = t(`errors.${code}`, details as Record<string, string | number> | undefined);
-  return { status, body: { code, message, fields: field ? { [field]: message } : undefined, details } };
-}
-
-export function errorHandler(log: Logger): ErrorRequestHandler {
-  return (error: unknown, req, res, next) => {
-    if (res.headersSent) return next(error);
-    const { status, body } = describeError(error, translator(requestLanguage(req)), log);
-    res.status(status).json(body);
+  return {
+    status,
+    body: { code, message, fields: field ? { [field]: message } : undefined, details },
   };
 }
+
+export const errorHandler: ErrorRequestHandler = (error: unknown, req, res, next) => {
+  if (res.headersSent) return next(error);
+  const { status, body } = describeError(error, translator(requestLanguage(req)), req.log);
+  res.status(status).json(body);
+};

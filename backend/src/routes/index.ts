@@ -12,7 +12,7 @@ import { meRouter } from './me';
 import { membersRouter } from './members';
 import { messagesRouter } from './messages';
 import { notificationsRouter } from './notifications';
-import { openapiRouter } from './openapi';
+import { openApiRoute } from './openapi';
 import { paymentDetailsRouter } from './paymentDetails';
 import { photosRouter } from './photos';
 import { premiumRouter } from './premium';
@@ -24,29 +24,30 @@ import { statsRouter } from './stats';
 import { todosRouter } from './todos';
 import type { Route } from './route';
 
-export const allRoutes: Route[] = [
-...expensesRouter,
-...balancesRouter,
-...statsRouter,
-...authRouter,
-...meRouter,
-...socialRouter,
-...photosRouter,
-...housesRouter,
-...membersRouter,
-...invitesRouter,
-...historyRouter,
-...settlementsRouter,
-...statementsRouter,
-...paymentDetailsRouter,
-...importsRouter,
-...todosRouter,
-...messagesRouter,
-...notificationsRouter,
-...choresRouter,
-...billsRouter,
-...remindersRouter,
-...premiumRouter,
-...contentRouter,
-...openapiRouter,
+const resourceRoutes: Route[] = [
+  ...expensesRouter,
+  ...balancesRouter,
+  ...statsRouter,
+  ...authRouter,
+  ...meRouter,
+  ...socialRouter,
+  ...photosRouter,
+  ...housesRouter,
+  ...membersRouter,
+  ...invitesRouter,
+  ...historyRouter,
+  ...settlementsRouter,
+  ...statementsRouter,
+  ...paymentDetailsRouter,
+  ...importsRouter,
+  ...todosRouter,
+  ...messagesRouter,
+  ...notificationsRouter,
+  ...choresRouter,
+  ...billsRouter,
+  ...remindersRouter,
+  ...premiumRouter,
+  ...contentRouter,
 ];
+
+export const allRoutes: Route[] = [...resourceRoutes, openApiRoute(resourceRoutes)];

@@ -1,0 +1,7 @@
+import type { IdentityProvider } from '@evenhouse/backend/config/identityProviders';
+import type { Providers } from '@evenhouse/backend/services/providers';
+
+/** The server's stand-ins, for `npm run dev` and the browser journeys. */
+export function devProviders(identityProvider: IdentityProvider): Providers {
+  return { identityProviders: [identityProvider] };
+}

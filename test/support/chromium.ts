@@ -1,0 +1,21 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import type { BrowserContextOptions, LaunchOptions } from '@playwright/test';
+
+export const PHONE = {
+  viewport: { width: 390, height: 844 },
+  locale: 'en-GB',
+  timezoneId: 'Europe/Berlin',
+} satisfies BrowserContextOptions;
+
+const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export function chromiumOptions(): LaunchOptions {
+  const dirs = (process.env.PATH ?? '').split(delimiter);
+  const executablePath =
+    process.env.CHROMIUM_PATH ||
+    COMMANDS.flatMap((command) => dirs.map((dir) => join(dir, command))).find(existsSync);
+  if (!executablePath)
+    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+  return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
+}
