@@ -12,7 +12,10 @@ export function toPage<Row>(rows: Row[], positionOf: (row: Row) => unknown): Pag
   return { items, nextCursor: Buffer.from(JSON.stringify(positionOf(last))).toString('base64url') };
 }
 
-export function readCursor<Position>(cursor: string | undefined, schema: z.ZodType<Position>): Position | undefined {
+export function readCursor<Position>(
+  cursor: string | undefined,
+  schema: z.ZodType<Position>,
+): Position | undefined {
   if (cursor === undefined) return undefined;
   try {
     return schema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));

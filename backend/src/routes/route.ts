@@ -1,4 +1,10 @@
-import type { BodyOf, Endpoint, PathParams, QueryOf, ResponseOf } from '@evenhouse/core/contracts/endpoint';
+import type {
+  BodyOf,
+  Endpoint,
+  PathParams,
+  QueryOf,
+  ResponseOf,
+} from '@evenhouse/core/contracts/endpoint';
 import type { Request, Response } from 'express';
 import type { App } from '../app';
 import type { SessionClaims } from '../services/sessions';
@@ -35,6 +41,9 @@ export interface Route {
 }
 
 /** Pairs an endpoint with its handler, which runs once access is granted and the input is parsed. */
-export function route<E extends Endpoint>(endpoint: E, handle: (call: Call<E>) => Answer<E> | Promise<Answer<E>>): Route {
+export function route<E extends Endpoint>(
+  endpoint: E,
+  handle: (call: Call<E>) => Answer<E> | Promise<Answer<E>>,
+): Route {
   return { endpoint, handle };
 }

@@ -4,7 +4,7 @@ import { found } from '../appError';
 import type { Db } from '../config/database';
 import { readNets } from '../models/nets';
 
-export async function readBalances(db: Db, houseId: string): Promise<Balances> {
-  const { nets, plan } = found(await readNets(db, houseId));
-  return { nets, transfers: plan ?? planTransfers(nets) };
+export async function readBalances(db: Db, houseId: string, readerId?: string): Promise<Balances> {
+  const { nets, plan, countedClientIds } = found(await readNets(db, houseId, readerId));
+  return { nets, transfers: plan ?? planTransfers(nets), countedClientIds };
 }

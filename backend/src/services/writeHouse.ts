@@ -63,12 +63,16 @@ async function changeUnderLock<Result>(
   };
   const result = await change(tx);
   if (notices.length > 0) await storeNotices(tx, notices);
-  if (resources.size > 0) effects.push(() => app.realtime.houseChanged(house.id, members, [...resources]));
+  if (resources.size > 0)
+    effects.push(() => app.realtime.houseChanged(house.id, members, [...resources]));
   return result;
 }
 
 /** One transaction for work that spans houses. Enter them in id order, so that locks never cross. */
-export async function writeHouses<Result>(app: App, work: (db: Db, enter: EnterHouse) => Promise<Result>): Promise<Result> {
+export async function writeHouses<Result>(
+  app: App,
+  work: (db: Db, enter: EnterHouse) => Promise<Result>,
+): Promise<Result> {
   const effects: (() => void)[] = [];
   const result = await app.db.transaction((db) =>
     work(db, (caller, change) => changeUnderLock(app, db, effects, caller, change)),
@@ -78,7 +82,11 @@ export async function writeHouses<Result>(app: App, work: (db: Db, enter: EnterH
 }
 
 /** Runs a change under the house's lock, stores its notices with it, then tells the house's room. */
-export function writeHouse<Result>(app: App, caller: HouseCaller, change: Change<Result>): Promise<Result> {
+export function writeHouse<Result>(
+  app: App,
+  caller: HouseCaller,
+  change: Change<Result>,
+): Promise<Result> {
   return writeHouses(app, (_db, enter) => enter(caller, change));
 }
 

@@ -19,13 +19,24 @@ export function planTransfers(nets: readonly Net[]): Transfer[] {
 }
 
 export function isSameTransfer(one: Transfer, other: Transfer): boolean {
-  return one.fromUserId === other.fromUserId && one.toUserId === other.toUserId && one.amountMinor === other.amountMinor;
+  return (
+    one.fromUserId === other.fromUserId &&
+    one.toUserId === other.toUserId &&
+    one.amountMinor === other.amountMinor
+  );
 }
 
 /** What paying a transfer adds to the two nets; `-1` takes it back. */
-export function transferDeltas({ fromUserId, toUserId, amountMinor }: Transfer, direction: 1 | -1 = 1): [string, number][] {
+export function transferDeltas(
+  { fromUserId, toUserId, amountMinor }: Transfer,
+  direction: 1 | -1 = 1,
+): [string, number][] {
   return [
     [fromUserId, direction * amountMinor],
     [toUserId, -direction * amountMinor],
   ];
+}
+
+export function netOf(nets: readonly Net[], userId: string): number {
+  return nets.find((net) => net.userId === userId)?.netMinor ?? 0;
 }
