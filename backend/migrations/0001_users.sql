@@ -11,6 +11,7 @@ CREATE TABLE users (
   is_editor boolean NOT NULL DEFAULT false,
   name_only boolean NOT NULL DEFAULT false,
   iban text,
+  account_holder text,
   payment_note text,
   created_at timestamptz NOT NULL,
   deleted_at timestamptz

@@ -6,7 +6,7 @@ CREATE TABLE challenges (
   user_id uuid REFERENCES users ON DELETE CASCADE,
   -- Null when the mail held no code; the request then fails just as a wrong guess does.
   code_hash text,
-  details jsonb NOT NULL,
+  newcomer jsonb,
   tries integer NOT NULL DEFAULT 0,
   expires_at timestamptz NOT NULL
 );

@@ -1,7 +1,8 @@
 import { once } from 'node:events';
+import { createServer, type IncomingMessage } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { text } from 'node:stream/consumers';
 import type { IdentityProvider } from '@evenhouse/backend/config/identityProviders';
-import express from 'express';
 import {
   OAuth2Issuer,
   OAuth2Service,
@@ -43,10 +44,11 @@ export async function startOidcProvider(port: number, host: string): Promise<Loc
   const issuer = new OAuth2Issuer();
   await issuer.keys.generate('RS256');
   const service = new OAuth2Service(issuer);
+  const addressOf = (req: IncomingMessage): URL => new URL(req.url ?? '/', issuer.url);
 
   const claimsByCode = new Map<string | null | undefined, object>();
-  service.on('beforeAuthorizeRedirect', ({ url }: MutableRedirectUri, req: express.Request) => {
-    const { email, name, verified } = req.query;
+  service.on('beforeAuthorizeRedirect', ({ url }: MutableRedirectUri, req: IncomingMessage) => {
+    const { email, name, verified } = Object.fromEntries(addressOf(req).searchParams);
     const claims = { sub: email, email, name, email_verified: verified === 'on' };
     claimsByCode.set(url.searchParams.get('code'), claims);
   });
@@ -54,16 +56,12 @@ export async function startOidcProvider(port: number, host: string): Promise<Loc
     Object.assign(token.payload, claimsByCode.get(req.body.code));
   });
 
-  const server = express()
-    .get('/authorize', (req, res, next) => {
-      if (req.query.email) next();
-      else res.send(SIGN_IN_PAGE);
-    })
-    .post('/authorize', express.text({ type: '*/*' }), (req, res) => {
-      res.redirect(303, `${req.originalUrl}&${String(req.body)}`);
-    })
-    .use(service.requestHandler)
-    .listen(port, host);
+  const server = createServer(async (req, res) => {
+    const { pathname, searchParams, href } = addressOf(req);
+    if (pathname !== '/authorize' || searchParams.has('email')) service.requestHandler(req, res);
+    else if (req.method === 'GET') res.setHeader('Content-Type', 'text/html').end(SIGN_IN_PAGE);
+    else res.writeHead(303, { Location: `${href}&${await text(req)}` }).end();
+  }).listen(port, host);
   await once(server, 'listening');
   issuer.url = `http://${host}:${(server.address() as AddressInfo).port}`;
 

@@ -13,6 +13,8 @@ export const identityProviderSchema = z.strictObject({
     .optional(),
   scope: z.string().optional(),
   responseMode: z.enum(['query', 'form_post']).optional(),
+  /** Apps that may receive a code, besides the phone app and the web app at PUBLIC_URL. */
+  returnUrls: z.array(z.url()).optional(),
 });
 
 export type IdentityProvider = z.infer<typeof identityProviderSchema>;

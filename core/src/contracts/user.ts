@@ -2,7 +2,8 @@ import * as z from 'zod';
 import { LANGUAGES } from '../locales/languages';
 import { idField, instantField, textField } from './fields';
 
-export const displayNameField = textField(1, 40);
+export const MAX_NAME_LENGTH = 40;
+export const displayNameField = textField(1, MAX_NAME_LENGTH);
 
 export const notifyPrefsSchema = z.object({
   chore: z.boolean(),
