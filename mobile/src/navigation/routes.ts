@@ -11,7 +11,7 @@ import { inboxRoutes, type InboxParams } from '../screens/Inbox/routes';
 import { premiumRoutes, type PremiumParams } from '../screens/Premium/routes';
 import { settingsRoutes, type SettingsParams } from '../screens/Settings/routes';
 import { todosRoutes, type TodosParams } from '../screens/Todos/routes';
-import type { Routes } from './routeTypes';
+import type { RouteDefinition, Routes } from './routeTypes';
 
 export type ScreenParams = AuthParams &
   BalancesParams &
@@ -42,3 +42,7 @@ export const routes: Routes<ScreenParams> = {
   ...settingsRoutes,
   ...todosRoutes,
 };
+
+export function routeNamed(name: string): RouteDefinition | undefined {
+  return routes[name as keyof ScreenParams];
+}

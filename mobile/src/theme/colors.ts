@@ -101,3 +101,9 @@ export const darkColors: Colors = {
 export function seriesColor(colors: Colors, index: number): string {
   return colors.series[index % colors.series.length] ?? colors.series[0];
 }
+
+/** The colour of text or an icon in a tone. */
+export function inkOf(colors: Colors, tone?: Tone | 'muted'): string {
+  if (!tone) return colors.text;
+  return tone === 'muted' ? colors.muted : colors[tone].text;
+}

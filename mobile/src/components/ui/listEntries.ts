@@ -1,0 +1,19 @@
+export type ListEntry<Item> =
+  | { type: 'label'; key: string; label: string }
+  | { type: 'item'; key: string; item: Item; first: boolean; last: boolean };
+
+/** Flattens items into what a recycling list draws: a label, then the rows of its card. */
+export function listEntries<Item>(
+  items: readonly Item[],
+  keyOf: (item: Item) => string,
+  sectionOf?: (item: Item) => string,
+): ListEntry<Item>[] {
+  const labels = items.map((item) => sectionOf?.(item) ?? '');
+  return items.flatMap((item, index): ListEntry<Item>[] => {
+    const key = keyOf(item);
+    const label = labels[index];
+    const first = label !== labels[index - 1];
+    const row = { type: 'item', key, item, first, last: label !== labels[index + 1] } as const;
+    return first && label ? [{ type: 'label', key: `label-${key}`, label }, row] : [row];
+  });
+}
