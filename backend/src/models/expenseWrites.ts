@@ -84,6 +84,23 @@ export async function replaceExpense(db: Db, before: Expense, after: Expense): P
   );
 }
 
+/** Deletes or restores many at once. Those that are in that state already are left alone. */
+export async function markExpensesDeleted(
+  db: Db,
+  houseId: string,
+  expenses: readonly Expense[],
+  deleted: boolean,
+  now: Date,
+): Promise<void> {
+  const changing = expenses.filter((expense) => expense.deleted !== deleted);
+  const rows = changing.map((expense) => toRow({ ...expense, deleted: false }, deleted ? -1 : 1));
+  await db.run(
+    `${WITH_ROWS_AND_TOTALS}
+     UPDATE expenses SET deleted = $4, updated_at = $5, version = version + 1 WHERE id = ANY ($3)`,
+    [houseId, JSON.stringify(rows), changing.map(({ id }) => id), deleted, now],
+  );
+}
+
 /** Removes expenses for good, with their history, as when an import is undone. */
 export async function purgeExpenses(
   db: Db,

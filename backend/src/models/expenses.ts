@@ -23,6 +23,13 @@ export function findExpense(db: Db, houseId: string, id: string): Promise<Expens
   ]);
 }
 
+export function findExpenses(db: Db, houseId: string, ids: readonly string[]): Promise<Expense[]> {
+  return db.many(
+    `SELECT ${EXPENSE_COLUMNS} FROM expenses e WHERE house_id = $1 AND id = ANY ($2)`,
+    [houseId, ids],
+  );
+}
+
 export function findExpenseByClientId(
   db: Db,
   houseId: string,

@@ -1,6 +1,6 @@
 import type { Expense, ExpenseInput, ExpenseValues } from '@evenhouse/core/contracts/expenses';
 import { nameableMembers } from '@evenhouse/core/expenses/people';
-import { splitAmount } from '@evenhouse/core/money/split';
+import { splitAmount, type Share, type SplitRequest } from '@evenhouse/core/money/split';
 import { AppError } from '../appError';
 import type { HouseTx } from './writeHouse';
 
@@ -20,6 +20,18 @@ function requireNameable(
   for (const share of input.shares) check(share.userId, 'shares');
 }
 
+export function workOutShares(tx: HouseTx, request: SplitRequest): Share[] {
+  const split = splitAmount(
+    request,
+    tx.members.map((member) => member.userId),
+  );
+  if (!split.ok) {
+    const { ok, problem, ...details } = split;
+    throw new AppError(400, problem, details).onField('shares');
+  }
+  return split.shares;
+}
+
 /** Checks what was entered against the house and works out the split. An edit passes `before`. */
 export async function workOutValues(
   tx: HouseTx,
@@ -30,24 +42,7 @@ export async function workOutValues(
   const { refund = before?.refund ?? false, photoUrl = before?.photoUrl ?? null } = input;
   requireNameable(tx, input, refund, before);
 
-  const split = splitAmount(
-    input,
-    tx.members.map((member) => member.userId),
-  );
-  if (!split.ok) {
-    const { ok, problem, ...details } = split;
-    throw new AppError(400, problem, details).onField('shares');
-  }
+  const shares = workOutShares(tx, input);
 
-  return {
-    title,
-    amountMinor,
-    refund,
-    payerId,
-    date,
-    category,
-    splitMode,
-    shares: split.shares,
-    photoUrl,
-  };
+  return { title, amountMinor, refund, payerId, date, category, splitMode, shares, photoUrl };
 }
