@@ -16,13 +16,17 @@ const settings = parseSettings({
   SMTP_URL: `smtp://${LOOPBACK}:${ports.smtp}?ignoreTLS=true`,
 });
 const { hostname } = new URL(settings.PUBLIC_URL);
+const expo = `${hostname}:${ports.app}`;
 
 await addSampleOnce(settings.DATABASE_URL);
 const identityProvider = await startOidcProvider(ports.signIn, hostname);
 await startServer({
   settings,
   clock: systemClock,
-  providers: devProviders(identityProvider.settings),
+  providers: devProviders({
+    ...identityProvider.settings,
+    returnUrls: [`http://${expo}/signed-in`, `exp://${expo}/--/signed-in`],
+  }),
   // Expo serves the app, so links in mail go on to it.
-  webApp: (req, res) => res.redirect(`http://${hostname}:${ports.app}${req.originalUrl}`),
+  webApp: (req, res) => res.redirect(`http://${expo}${req.originalUrl}`),
 });
