@@ -1,3 +1,6 @@
+import { clearUnusedPhotos } from '../../services/photos';
 import type { Task } from '../task';
 
-export const photosTasks: Task[] = [];
+export const photosTasks: Task[] = [
+  { name: 'clear_unused_photos', cron: '41 3 * * *', run: clearUnusedPhotos },
+];
