@@ -2,6 +2,7 @@ import type { Expense, ExpenseInput, ExpenseValues } from '@evenhouse/core/contr
 import { nameableMembers } from '@evenhouse/core/expenses/people';
 import { splitAmount, type Share, type SplitRequest } from '@evenhouse/core/money/split';
 import { AppError } from '../appError';
+import { resolvePhoto } from './photos';
 import type { HouseTx } from './writeHouse';
 
 function requireNameable(
@@ -43,6 +44,8 @@ export async function workOutValues(
   requireNameable(tx, input, refund, before);
 
   const shares = workOutShares(tx, input);
+  // Keeping a photo is free for anyone; only attaching one is checked.
+  if (photoUrl !== before?.photoUrl) await resolvePhoto(tx, photoUrl);
 
   return { title, amountMinor, refund, payerId, date, category, splitMode, shares, photoUrl };
 }
