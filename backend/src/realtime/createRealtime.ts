@@ -51,6 +51,9 @@ function announcements(io: SocketServer): Omit<Realtime, 'close'> {
       io.serverSideEmit('notices', notices);
       deliverNotices(io, notices);
     },
+    importProgress(userId, progress) {
+      io.to(userRoom(userId)).emit('import:progress', progress);
+    },
     memberJoined(houseId, userId) {
       io.in(userRoom(userId)).socketsJoin(houseRoom(houseId));
     },

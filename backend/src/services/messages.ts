@@ -2,6 +2,7 @@ import type { Message, SendMessage } from '@evenhouse/core/contracts/messages';
 import { AppError, found } from '../appError';
 import { blankMessage, findMessage, findSentMessage, insertMessage } from '../models/messages';
 import { deleteByCause } from '../models/notifications';
+import { resolvePhoto } from './photos';
 import type { HouseTx } from './writeHouse';
 
 const PREVIEW_LENGTH = 120;
@@ -24,7 +25,7 @@ export async function addMessage(
   const sentBefore = await findSentMessage(tx.db, identity);
   if (sentBefore) return sentBefore;
 
-  const photoId = null;
+  const photoId = await resolvePhoto(tx, photoUrl);
   const message = await insertMessage(tx.db, { ...identity, text, photoId, sentAt: tx.now });
   tx.afterCommit(() => tx.app.realtime.messageSent(message, tx.members));
   tx.notify({

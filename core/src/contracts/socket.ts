@@ -26,6 +26,12 @@ export type MessageAck = z.infer<typeof messageAckSchema>;
 
 export const typingSchema = z.object({ houseId: idField });
 
+export interface ImportProgress {
+  clientId: string;
+  done: number;
+  total: number;
+}
+
 export interface ClientEvents {
   'message:send': (payload: SendMessage, acknowledge: (ack: MessageAck) => void) => void;
   'message:typing': (payload: z.infer<typeof typingSchema>) => void;
@@ -36,5 +42,6 @@ export interface ServerEvents {
   'user:changed': (event: { resources: Resource[] }) => void;
   'message:new': (message: Message) => void;
   'message:typing': (event: { houseId: string; userId: string }) => void;
+  'import:progress': (progress: ImportProgress) => void;
   'notification:new': (notification: AppNotification) => void;
 }
