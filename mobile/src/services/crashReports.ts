@@ -1,22 +1,23 @@
 import { TurboModuleRegistry } from 'react-native';
 
-type CrashlyticsModule = typeof import('@react-native-firebase/crashlytics');
+type Recorder = (error: Error) => void;
 
-// Importing Firebase throws in a build without its native module, such as Expo Go, and a build
-// made without the google-services files has the module but no Firebase app.
-async function loadCrashlytics(): Promise<CrashlyticsModule | null> {
+async function startCrashlytics(): Promise<Recorder | null> {
+  // Importing Firebase throws in a build without its native module, such as Expo Go.
   if (!TurboModuleRegistry.get('NativeRNFBTurboApp')) return null;
+  // A build made without the google-services files has the module but no Firebase app.
   const { getApps } = await import('@react-native-firebase/app');
-  return getApps().length > 0 ? import('@react-native-firebase/crashlytics') : null;
+  if (getApps().length === 0) return null;
+
+  const { getCrashlytics, recordError } = await import('@react-native-firebase/crashlytics');
+  const crashlytics = getCrashlytics();
+  return (error) => recordError(crashlytics, error);
 }
 
-/** Starting Crashlytics installs its handlers for uncaught errors and rejected promises. */
-export async function startCrashReports(): Promise<void> {
-  (await loadCrashlytics())?.getCrashlytics();
-}
+// Started with the app, since that installs the handlers for uncaught errors and rejections.
+const recorder = startCrashlytics();
 
 /** Records an error that broke a screen. React keeps those from the global handler. */
-export async function reportCrash(error: Error): Promise<void> {
-  const crashlytics = await loadCrashlytics();
-  crashlytics?.recordError(crashlytics.getCrashlytics(), error);
+export function reportCrash(error: Error): void {
+  void recorder.then((record) => record?.(error));
 }

@@ -1,1 +1,46 @@
-export const auth = {};
+export const auth = {
+  tagline: 'Share a home. Keep it even.',
+  promise: {
+    money: 'Split costs',
+    chores: 'Take turns',
+    bills: 'Pay on time',
+    chat: 'Stay in touch',
+  },
+  name: 'Name',
+  nameHint: 'What your housemates call you.',
+  email: 'E-mail',
+  password: 'Password',
+  newPassword: 'New password',
+  passwordHint: 'At least %{limit} characters.',
+  showTyping: 'Show what I type',
+  hideTyping: 'Hide what I type',
+  signIn: 'Sign in',
+  forgot: 'Forgot password?',
+  createAccount: 'Create account',
+  continue: 'Continue',
+  privacy: 'What Evenhouse stores about you',
+  code: {
+    title: 'Check your e-mail',
+    sent: 'We sent a mail to %{email}. Enter its six-digit code within %{minutes} minutes.',
+    label: 'Code',
+    confirm: 'Confirm',
+    resend: 'Send a new code',
+    resent: 'We sent a new code. Use the newest mail.',
+    otherAddress: 'Use another address',
+  },
+  reset: {
+    title: 'Reset password',
+    intro: 'Enter the address of your account, and we will mail you a code.',
+    send: 'Send code',
+    save: 'Save and sign in',
+    note: 'This signs you out on every other device.',
+  },
+  social: {
+    continueWith: 'Continue with %{provider}',
+    proof:
+      'To sign in with %{provider}, first confirm that this address is yours. You do this only once.',
+    blocked: 'The sign-in window could not open. Allow pop-ups and try again.',
+    returningTitle: 'Signing you in',
+    returning: 'If this window stays open, close it and return to Evenhouse.',
+  },
+};
