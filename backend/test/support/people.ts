@@ -2,7 +2,6 @@ import { randomBytes } from 'node:crypto';
 import { houseSchema } from '@evenhouse/core/contracts/house';
 import bcrypt from 'bcrypt';
 import type { App } from '../../src/app';
-import { HOUSE_COLUMNS } from '../../src/models/houseLock';
 import { openSession } from '../../src/services/sessions';
 import { createClient } from './client';
 
@@ -23,26 +22,23 @@ export function createPeople(app: Pick<App, 'db' | 'clock' | 'secretKey'>, url: 
 
   /** The first name creates the house and the rest join. Their calls fill in its id. */
   async function newHouse(names = ['Ana', 'Ben', 'Cleo'], details: Record<string, string> = {}) {
-    const users = [];
-    for (const name of names) users.push(await newUser(name));
-    const now = app.clock.now();
-    const { name = 'Flat 3', currency = 'EUR', timeZone = 'Europe/Berlin', address } = details;
-    const house = houseSchema.parse(
-      await app.db.one(
-        `INSERT INTO houses AS h (name, currency, time_zone, address, invite_code, invite_code_expires_at, created_by, created_at)
-       VALUES ($1, $2, $3, $4, $5, $7::timestamptz + '7 days', $6, $7) RETURNING ${HOUSE_COLUMNS}`,
-        [name, currency, timeZone, address, randomBytes(3).toString('hex'), users[0]?.id, now],
-      ),
-    );
-    for (const user of users)
-      await app.db.run(
-        'INSERT INTO memberships (house_id, user_id, role, joined_at) VALUES ($1, $2, $3, $4)',
-        [house.id, user.id, user === users[0] ? 'admin' : 'member', now],
-      );
-    const members = users.map((user) => ({
-      ...user,
-      ...createClient(url, user.token, { houseId: house.id }),
-    }));
+    const members = [];
+    let house;
+    for (const name of names) {
+      const user = await newUser(name);
+      const { body }: { body: unknown } = house
+        ? await user.send(
+            { method: 'post', path: '/houses/join' },
+            { body: { code: house.inviteCode } },
+          )
+        : await user.send(
+            { method: 'post', path: '/houses' },
+            { body: { name: 'Flat 3', currency: 'EUR', timeZone: 'Europe/Berlin', ...details } },
+          );
+      house = houseSchema.parse(body);
+      members.push({ ...user, ...createClient(url, user.token, { houseId: house.id }) });
+    }
+    if (!house) throw new Error('A house needs a member');
     return { ...house, members };
   }
 
