@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { handTurnTo, isAway, returnTurn, turnOn } from '@evenhouse/core/chores/rotation';
+import {
+  handTurnTo,
+  isAway,
+  mayHandOver,
+  returnTurn,
+  turnOn,
+} from '@evenhouse/core/chores/rotation';
 import { catchUp, completeTurn } from '@evenhouse/core/chores/schedule';
 import { editedChore, newChore, withAssignee } from '@evenhouse/core/chores/storedChore';
 import { MAX_CHORES, type Chore, type ChoreDetails } from '@evenhouse/core/contracts/chores';
@@ -111,12 +117,8 @@ export function handOverTurn(
 ): Promise<Chore> {
   const handOver = async (chore: ChoreRow): Promise<void> => {
     requireOpenTurn(chore, dueDate);
-    const turn = turnOn(chore, dueDate, chore.away);
-    // Whoever gave a turn away may take it back.
-    const holders = [turn.assigneeId, chore.rotation[turn.currentIndex]];
-    if (tx.actor.role !== 'admin' && !holders.includes(tx.actor.userId)) {
-      throw new AppError(403, 'chore_not_your_turn');
-    }
+    const turn = withAssignee(chore);
+    if (!mayHandOver(tx.actor, turn)) throw new AppError(403, 'chore_not_your_turn');
     requireActiveMembers(tx, [toUserId], 'toUserId');
     if (isAway(toUserId, dueDate, chore.away)) throw new AppError(409, 'chore_receiver_away');
     await saveChore(tx.db, { ...chore, ...handTurnTo(chore, turn, toUserId) });

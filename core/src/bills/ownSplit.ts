@@ -1,6 +1,6 @@
-import type { OwnSplit } from '../contracts/bills';
+import type { Bill, OwnSplit } from '../contracts/bills';
 import type { SplitInput } from '../contracts/expenses';
-import { sum, type Share, type SplitMode } from '../money/split';
+import { splitAmount, sum, type Share, type SplitMode } from '../money/split';
 
 /** Each is a key of `errors` in the locales. */
 export type ReviewReason = 'bill_people_changed' | 'bill_amount_changed';
@@ -35,4 +35,14 @@ export function splitToUse(split: OwnSplit | null, activeIds: readonly string[])
   if (!split) return { splitMode: 'equal', shares: activeIds.map((userId) => ({ userId })) };
   const shares = split.shares.filter(({ userId }) => activeIds.includes(userId));
   return { splitMode: split.splitMode, shares };
+}
+
+/** What each member would owe if the bill were split now. Empty while its split needs a review. */
+export function sharesOf(
+  { ownSplit, amountMinor }: Pick<Bill, 'ownSplit' | 'amountMinor'>,
+  activeIds: readonly string[],
+): Share[] {
+  if (reviewReason(ownSplit, amountMinor, activeIds)) return [];
+  const split = splitAmount({ ...splitToUse(ownSplit, activeIds), amountMinor }, activeIds);
+  return split.ok ? split.shares : [];
 }

@@ -1,4 +1,5 @@
 import type { Bill, BillDetails, OwnSplit } from '../contracts/bills';
+import type { Member } from '../contracts/member';
 import { anchorDayOf, stepDay } from '../dates/recurrence';
 import { sum } from '../money/split';
 
@@ -18,6 +19,13 @@ export type BillTerms = Pick<
 export function billStatus(bill: Pick<Bill, 'paidAt' | 'dueDate'>, today: string): Bill['status'] {
   if (bill.paidAt !== null) return 'paid';
   return today > bill.dueDate ? 'overdue' : 'upcoming';
+}
+
+export function mayUndoPayment(
+  member: Pick<Member, 'userId' | 'role'>,
+  bill: Pick<Bill, 'paidBy'>,
+): boolean {
+  return member.role === 'admin' || member.userId === bill.paidBy;
 }
 
 /** The terms that a form describes, for a new bill or as an edit of `before`. */

@@ -1,3 +1,5 @@
+import type { Member } from '../contracts/member';
+
 /** Days on which a member is away, both ends included. */
 export interface AwaySpan {
   userId: string;
@@ -26,7 +28,7 @@ export function isAway(userId: string, day: string, away: readonly AwaySpan[]): 
 }
 
 /** The members in turn order, once round the wheel from a seat. */
-export function roundFrom(rotation: readonly string[], index: number): string[] {
+export function roundFrom<Seat>(rotation: readonly Seat[], index: number): Seat[] {
   return [...rotation.slice(index), ...rotation.slice(0, index)];
 }
 
@@ -55,6 +57,15 @@ export function passTurn(seating: Seating, turn: Turn): Seating {
   const nextId = roundFrom(rotation, from).find((userId) => !skipped.includes(userId));
   const currentIndex = nextId === undefined ? turn.currentIndex : rotation.indexOf(nextId);
   return { rotation, skipped, currentIndex, handedToId: null };
+}
+
+/** The assignee, an admin, or whoever gave the turn away and wants it back. */
+export function mayHandOver(
+  member: Pick<Member, 'userId' | 'role'>,
+  chore: Seating & Turn,
+): boolean {
+  const holders = [chore.assigneeId, chore.handedToId && chore.rotation[chore.currentIndex]];
+  return member.role === 'admin' || holders.includes(member.userId);
 }
 
 /** Gives one turn to someone else. Giving it to the seat's own member takes a hand-over back. */

@@ -12,6 +12,7 @@ import { imports } from './imports';
 import { inbox } from './inbox';
 import { photos } from './photos';
 import { premium } from './premium';
+import { reminders } from './reminders';
 import { settings } from './settings';
 import { stats } from './stats';
 import { sync } from './sync';
@@ -32,6 +33,7 @@ export const en = {
   inbox,
   photos,
   premium,
+  reminders,
   settings,
   stats,
   sync,

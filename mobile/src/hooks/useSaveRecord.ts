@@ -1,0 +1,43 @@
+import { useRef, useState } from 'react';
+import * as z from 'zod';
+import { ApiError, newClientId } from '../api/client';
+
+interface Saved {
+  id: string;
+  version: number;
+}
+
+interface Calls<Details> {
+  create: (details: Details, clientId: string) => Promise<Saved>;
+  update: (details: Details, saved: Saved) => Promise<Saved>;
+}
+
+const conflictSchema = z.object({ current: z.object({ id: z.string(), version: z.number() }) });
+
+/** An editor's save, safe to repeat after a lost reply or after someone else's edit. */
+export function useSaveRecord<Details>(
+  opened: Saved | undefined,
+  { create, update }: Calls<Details>,
+): (details: Details) => Promise<Saved> {
+  const [clientId] = useState(newClientId);
+  const saved = useRef(opened);
+  const sentBefore = useRef(new Set<string>());
+
+  return async (details) => {
+    if (!saved.current) {
+      sentBefore.current.add(JSON.stringify(details));
+      saved.current = await create(details, clientId);
+      // Otherwise the answer may be an earlier try's record, and these values follow as an edit.
+      if (sentBefore.current.size === 1) return saved.current;
+    }
+    try {
+      return await update(details, saved.current);
+    } catch (error) {
+      // The form shows the conflict and keeps what was typed. Saving again then replaces theirs.
+      if (error instanceof ApiError && error.code === 'stale_version') {
+        saved.current = conflictSchema.parse(error.details).current;
+      }
+      throw error;
+    }
+  };
+}
