@@ -1,10 +1,10 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { currentLocale } from '../../locales';
 import { radius, seriesColor, useTheme } from '../../theme';
 import { Icon } from './Icon';
 import { Label } from './Label';
+import { Picture } from './Picture';
 
 export interface AvatarProps {
   name: string;
@@ -45,7 +45,7 @@ export function Avatar({
           {initialsOf(name)}
         </Label>
       )}
-      {url ? <Image source={{ uri: url }} alt="" style={StyleSheet.absoluteFill} /> : null}
+      {url ? <Picture source={{ uri: url }} alt="" style={StyleSheet.absoluteFill} /> : null}
     </View>
   );
 }

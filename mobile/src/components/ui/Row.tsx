@@ -24,6 +24,7 @@ export interface RowProps {
   value?: string;
   valueCaption?: string;
   valueTone?: Tone | 'muted';
+  captionTone?: Tone | 'muted';
   /** Not a control. Replaces the chevron of a row that can be pressed; `null` just removes it. */
   trailing?: ReactNode;
   /** Controls of their own, at the left and the right, outside the part that `onPress` covers. */
@@ -67,7 +68,7 @@ function RowContent(row: RowProps): ReactElement {
               </Label>
             ) : null}
             {valueCaption ? (
-              <Label variant="caption" tone="muted" numeric align="right">
+              <Label variant="caption" tone={row.captionTone ?? 'muted'} numeric align="right">
                 {valueCaption}
               </Label>
             ) : null}

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, type ViewStyle } from 'react-native';
 import { size, space, useTheme } from '../../theme';
 import { AddButton, type AddButtonProps } from './AddButton';
@@ -18,16 +18,18 @@ export interface ScrollBodyProps {
   children: ReactNode;
   onRefresh?: () => unknown;
   add?: AddButtonProps;
+  scrollRef?: Ref<ScrollView>;
 }
 
 /** A screen's scrolling content, with gutters and gaps between its sections. */
-export function ScrollBody({ children, onRefresh, add }: ScrollBodyProps): ReactElement {
+export function ScrollBody({ children, onRefresh, add, scrollRef }: ScrollBodyProps): ReactElement {
   const padding = useContentPadding(!!add);
   const refreshControl = usePullToRefresh(onRefresh);
   return (
     <>
       {add && <AddButton {...add} />}
       <ScrollView
+        ref={scrollRef}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}

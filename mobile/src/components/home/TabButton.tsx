@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { t } from '../../locales';
+import type { TabName } from '../../navigation/tabs';
+import { radius } from '../../theme';
+import { CountBadge, labelWithCount } from '../ui/CountBadge';
+import { Icon } from '../ui/Icon';
+import { Label } from '../ui/Label';
+import { Touchable } from '../ui/Touchable';
+
+const ICONS = {
+  Expenses: 'wallet',
+  Chores: 'sync-circle',
+  Todos: 'checkbox',
+  Bills: 'receipt',
+  Chat: 'chatbubbles',
+} as const satisfies Record<TabName, string>;
+
+interface TabButtonProps {
+  name: TabName;
+  selected: boolean;
+  badge?: number;
+  onPress: () => void;
+}
+
+export function TabButton({ name, selected, badge, onPress }: TabButtonProps): ReactElement {
+  const label = t(`common.tabs.${name}`);
+  const tone = selected ? 'brand' : 'muted';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={selected}
+      aria-label={labelWithCount(label, badge)}
+      // Five labels leave no room to grow; with large text, iOS shows this on a long press.
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <View>
+        <Icon name={selected ? ICONS[name] : `${ICONS[name]}-outline`} size={22} tone={tone} />
+        <CountBadge count={badge} style={styles.badge} />
+      </View>
+      <Label
+        variant="caption"
+        tone={tone}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.15}
+        style={styles.label}
+      >
+        {label}
+      </Label>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tab: {
+    flex: 1,
+    minHeight: 54,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.card,
+  },
+  badge: { top: -5, left: 14 },
+  label: { fontSize: 11, fontWeight: '600' },
+});

@@ -1,0 +1,46 @@
+import type { ComponentType, ReactElement } from 'react';
+import { CrashBoundary } from '../components/crash/CrashBoundary';
+import { HouseGate } from '../components/sync/HouseGate';
+import { Backdrop } from '../components/ui/Backdrop';
+import { lazyComponent } from '../components/ui/lazyComponent';
+import { NotLoaded, type QueryStatus } from '../components/ui/Loaded';
+import { Screen } from '../components/ui/Screen';
+import { t, useLanguage } from '../locales';
+import type { StackParams } from './index';
+import { routes } from './routes';
+import type { RouteDefinition } from './routeTypes';
+import { TABS, type TabName } from './tabs';
+
+export interface ScreenEntry<Name> extends RouteDefinition {
+  name: Name;
+  component: ComponentType;
+}
+
+function whileLoading(status: QueryStatus): ReactElement {
+  if (!status.error) return <Backdrop />;
+  return (
+    <Screen title={t('common.appName')}>
+      <NotLoaded query={status} />
+    </Screen>
+  );
+}
+
+function entry<Name>(name: Name, route: RouteDefinition, gated: boolean): ScreenEntry<Name> {
+  const Content = lazyComponent(route.load, whileLoading);
+  function RouteScreen(): ReactElement {
+    // `t` is a plain function, so a new language shows by building the screen afresh.
+    const content = <Content key={useLanguage()} />;
+    return <CrashBoundary>{gated ? <HouseGate>{content}</HouseGate> : content}</CrashBoundary>;
+  }
+  return { ...route, name, component: RouteScreen };
+}
+
+// Home stands behind one gate for all of its tabs.
+export const tabScreens: ScreenEntry<TabName>[] = TABS.flatMap((name) => {
+  const route = routes[name];
+  return route ? entry(name, route, false) : [];
+});
+
+export const stackScreens: ScreenEntry<keyof StackParams>[] = Object.entries(routes)
+  .filter(([name]) => !TABS.some((tab) => tab === name))
+  .map(([name, route]) => entry(name as keyof StackParams, route, route.needs === 'house'));
