@@ -29,11 +29,12 @@ export async function redeem(app: App, userId: string, receipt: string): Promise
     app.log.warn({ reason: String(error) }, 'receipt check failed');
     throw new AppError(503, 'receipt_unchecked');
   });
-  const now = app.clock.now();
   if (!purchase) throw new AppError(400, 'receipt_rejected');
-  if (purchase.expiresAt && purchase.expiresAt <= now) throw new AppError(400, 'purchase_expired');
   if (!(await saveEntitlement(app.db, userId, purchase))) throw new AppError(409, 'purchase_taken');
-
   app.realtime.userChanged([userId], ['entitlement']);
+
+  // Stored all the same, since a refund moves the end of a purchase into the past.
+  const now = app.clock.now();
+  if (purchase.expiresAt && purchase.expiresAt <= now) throw new AppError(400, 'purchase_expired');
   return findEntitlement(app.db, userId, now);
 }

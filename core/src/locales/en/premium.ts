@@ -7,7 +7,6 @@ export const premium = {
       'The store could not be reached to confirm this purchase. Use “Restore purchases” in a moment.',
     purchase_expired: 'This subscription has ended.',
     purchase_taken: 'This purchase belongs to another Evenhouse account.',
-    period_reversed: 'A period cannot end before it starts.',
     invalid_link: 'Enter a link that starts with http:// or https://.',
     body_or_link_required: 'Give the item a text or a link.',
   },

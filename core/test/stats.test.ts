@@ -1,0 +1,18 @@
+import { expect, test } from 'vitest';
+import { monthsEndingWith, shiftMonth } from '../src/stats/months';
+import { partsOfWhole, percentChange } from '../src/stats/percentages';
+
+test('months run across the turn of a year', () => {
+  expect(monthsEndingWith('2027-02', 4)).toEqual(['2026-11', '2026-12', '2027-01', '2027-02']);
+  expect(shiftMonth('2026-12', 13)).toBe('2028-01');
+});
+
+test('a change needs something to compare with', () => {
+  expect([percentChange(200, 250), percentChange(200, 0)]).toEqual([25, -100]);
+  expect([percentChange(0, 250), percentChange(-50, 250)]).toEqual([null, null]);
+});
+
+test('a total below zero has no part of a pie', () => {
+  expect(partsOfWhole([300, 100, -50])).toEqual([0.75, 0.25, 0]);
+  expect(partsOfWhole([0, -50])).toEqual([0, 0]);
+});
