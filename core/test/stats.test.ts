@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { axisTicks } from '../src/stats/axisTicks';
 import { monthsEndingWith, shiftMonth } from '../src/stats/months';
 import { partsOfWhole, percentChange } from '../src/stats/percentages';
 
@@ -15,4 +16,10 @@ test('a change needs something to compare with', () => {
 test('a total below zero has no part of a pie', () => {
   expect(partsOfWhole([300, 100, -50])).toEqual([0.75, 0.25, 0]);
   expect(partsOfWhole([0, -50])).toEqual([0, 0]);
+});
+
+test('an axis has round steps and reaches the highest bar', () => {
+  expect(axisTicks(341_200)).toEqual([0, 100_000, 200_000, 300_000, 400_000]);
+  expect(axisTicks(1000)).toEqual([0, 200, 400, 600, 800, 1000]);
+  expect(axisTicks(0)).toEqual([0, 1]);
 });

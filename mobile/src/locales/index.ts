@@ -1,4 +1,5 @@
 export { formatAgo, formatDay, formatMoment, formatMonth, formatTime } from './formatDate';
+export { formatNumber, formatPercent } from './formatNumber';
 export {
   chooseLanguage,
   currentLanguage,

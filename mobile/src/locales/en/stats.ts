@@ -1,1 +1,34 @@
-export const stats = {};
+export const stats = {
+  title: 'Stats',
+  period: 'Period',
+  monthsShort: { one: '%{count} mo', other: '%{count} mo' },
+  range: '%{from} – %{to}',
+  earlier: 'Earlier period',
+  later: 'Later period',
+  total: 'The house spent',
+  monthlyAverage: '%{amount} a month on average',
+  more: {
+    one: '%{amount} (%{percent}) more than the month before',
+    other: '%{amount} (%{percent}) more than the %{count} months before',
+  },
+  less: {
+    one: '%{amount} (%{percent}) less than the month before',
+    other: '%{amount} (%{percent}) less than the %{count} months before',
+  },
+  same: { one: 'The same as the month before', other: 'The same as the %{count} months before' },
+  nothingBefore: {
+    one: 'No spending in the month before to compare with',
+    other: 'No spending in the %{count} months before to compare with',
+  },
+  byCategory: 'By category',
+  byMember: 'Each person’s share',
+  barChart: 'Bar chart of spending by month. %{values}',
+  pieChart: 'Pie chart of each person’s share, listed below',
+  onlyCategory: 'Tap a category to see it alone.',
+  before: 'before: %{amount}',
+  belowZero: 'Refunds put some totals below zero. Those are listed but not drawn.',
+  emptyTitle: 'Nothing spent in this period',
+  emptyMessage: 'Choose another period, or add an expense and it will show up here.',
+  madeWith: 'Made with Evenhouse',
+  shareFailed: 'The picture could not be shared. Try again.',
+};
