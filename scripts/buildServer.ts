@@ -8,7 +8,7 @@ export async function buildServer(): Promise<void> {
   const packages = Object.keys({ ...backend.dependencies, ...core.dependencies });
   await build({
     absWorkingDir: fromRoot('backend'),
-    entryPoints: ['src/index.ts'],
+    entryPoints: ['src/index.ts', 'src/operator.ts'],
     outdir: 'dist',
     bundle: true,
     platform: 'node',

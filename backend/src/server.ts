@@ -1,6 +1,5 @@
 import { createSecretKey } from 'node:crypto';
 import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { fileURLToPath } from 'node:url';
 import cors from 'cors';
@@ -9,6 +8,7 @@ import { pino } from 'pino';
 import type { App } from './app';
 import type { Clock } from './config/clock';
 import { createDatabase } from './config/database';
+import { createHttpServer, drain } from './config/httpServer';
 import { createSmtpMailer } from './config/mail';
 import { migrate } from './config/migrate';
 import { apiTypes, createPool } from './config/pool';
@@ -24,10 +24,6 @@ import type { Providers } from './services/providers';
 
 const MIGRATIONS_DIR = fileURLToPath(new URL('../migrations', import.meta.url));
 
-// A request gets long enough for a photo on a slow line; keep-alive outlasts a proxy's usual minute.
-const HTTP_TIMEOUTS = { headersTimeout: 20_000, requestTimeout: 120_000, keepAliveTimeout: 65_000 };
-const SHUTDOWN_GRACE_MS = 10_000;
-
 export interface ServerOptions {
   settings: Settings;
   clock: Clock;
@@ -41,16 +37,6 @@ export interface RunningServer {
   port: number;
   /** Lets running requests and jobs finish, then releases every connection. */
   close(): Promise<void>;
-}
-
-/** A closing server waits for its connections, so end each one as soon as it has been answered. */
-async function drain(httpServer: Server, closing: Promise<void>): Promise<void> {
-  const sweep = setInterval(() => httpServer.closeIdleConnections(), 50);
-  const deadline = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_GRACE_MS);
-  await closing.finally(() => {
-    clearInterval(sweep);
-    clearTimeout(deadline);
-  });
 }
 
 export async function startServer({
@@ -70,7 +56,7 @@ export async function startServer({
     .disable('etag')
     .disable('x-powered-by')
     .set('trust proxy', settings.TRUST_PROXY);
-  const httpServer = createServer(HTTP_TIMEOUTS, web);
+  const httpServer = createHttpServer(web);
   const base = {
     settings,
     clock,

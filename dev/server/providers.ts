@@ -1,7 +1,8 @@
 import type { IdentityProvider } from '@evenhouse/backend/config/identityProviders';
 import type { Providers } from '@evenhouse/backend/services/providers';
+import { localReceiptCheck } from '../services/receiptCheck';
 
 /** The server's stand-ins, for `npm run dev` and the browser journeys. */
 export function devProviders(identityProvider: IdentityProvider): Providers {
-  return { identityProviders: [identityProvider] };
+  return { identityProviders: [identityProvider], receiptCheck: localReceiptCheck };
 }

@@ -3,6 +3,7 @@ import { pino } from 'pino';
 import { systemClock } from '../../backend/src/config/clock';
 import { createDatabase } from '../../backend/src/config/database';
 import { apiTypes, createPool } from '../../backend/src/config/pool';
+import { openSession } from '../../backend/src/services/sessions';
 import { createTestDatabase } from '../../backend/test/support/database';
 import { startInbox } from '../../backend/test/support/inbox';
 import { createPeople } from '../../backend/test/support/people';
@@ -37,14 +38,15 @@ export async function startDeployment(settings: Record<string, string> = {}) {
     application_name: 'observer',
   });
   const db = createDatabase(pool);
-  const secretKey = createSecretKey(env.JWT_SECRET, 'utf8');
+  const app = { db, clock: systemClock, secretKey: createSecretKey(env.JWT_SECRET, 'utf8') };
   return {
     server,
     db,
     databaseUrl: database.url,
     inbox,
     startInstance,
-    ...createPeople({ db, clock: systemClock, secretKey }, server.url),
+    ...createPeople(app, server.url),
+    tokenFor: (userId: string) => openSession(app, userId),
     async close() {
       await Promise.all(processes.map((instance) => instance.stop()));
       await Promise.all([pool.end(), inbox.close()]);

@@ -22,8 +22,10 @@ export async function rollingBack(server: TestServer) {
   let previous: Promise<unknown> = Promise.resolve();
   const inOrder = (sql: string | pg.QueryConfig) =>
     (previous = previous.catch(() => {}).then(() => client.query(sql)));
-  const query = (sql: string | pg.QueryConfig) =>
-    inOrder((typeof sql === 'string' && NESTED[sql]) || sql);
+  const query = (sql: string | pg.QueryConfig, done: (error: unknown, result?: unknown) => void) =>
+    typeof sql === 'string'
+      ? inOrder(NESTED[sql] ?? sql)
+      : inOrder(sql).then((result) => done(null, result), done);
   const pool = { query, connect: () => ({ query, release() {} }) };
   Object.assign(server.app.db, createDatabase(pool as unknown as pg.Pool));
   return {

@@ -22,10 +22,16 @@ function statementName(sql: string): string {
 }
 
 function dbOn(connection: pg.Pool | pg.PoolClient): Db {
+  // pg's promises and result objects land in V8's old generation, and would keep every row alive
+  // until a full collection. Hence the callback, and moving the rows out of the result.
   const query = (text: string, values: unknown[] = []): Promise<pg.QueryResult> =>
-    connection.query({ name: statementName(text), text, values });
+    new Promise((resolve, reject) => {
+      connection.query({ name: statementName(text), text, values }, (error, result) =>
+        error ? reject(error) : resolve(result),
+      );
+    });
   const many = async <Row>(sql: string, values?: unknown[]): Promise<Row[]> =>
-    (await query(sql, values)).rows as Row[];
+    (await query(sql, values)).rows.splice(0) as Row[];
   return {
     many,
     maybeOne: async <Row>(sql: string, values?: unknown[]) => (await many<Row>(sql, values))[0],

@@ -15,8 +15,9 @@ const TIMEOUTS: pg.PoolConfig = {
   statement_timeout: 60_000,
   // Frees a house's lock when the instance that holds it has lost its network.
   idle_in_transaction_session_timeout: 60_000,
-  // The client's own limit, for a database that has gone silent.
-  query_timeout: 65_000,
+  // Notices a database that has gone silent.
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
 };
 
 export function createPool(databaseUrl: string, log: Logger, config: pg.PoolConfig): pg.Pool {

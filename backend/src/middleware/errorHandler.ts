@@ -16,8 +16,9 @@ interface LibraryError {
   constraint?: string;
 }
 
-// PostgreSQL's classes for a lost connection, a deadlock, no resources and a shutdown or timeout.
-const PASSING_CODE = /^(08|40|53|57|ECONN|EPIPE|ETIMEDOUT|ENOENT|ENOTFOUND|EAI_AGAIN)/;
+// PostgreSQL's codes for a lost connection, a deadlock, no resources, a closed database and a
+// shutdown or timeout, then Node's for a network that is down.
+const PASSING_CODE = /^(08|40|53|55000|57|ECONN|EPIPE|ETIMEDOUT|ENOENT|ENOTFOUND|EAI_AGAIN)/;
 const PASSING_MESSAGE = /connection terminated|connection error|timeout exceeded/i;
 
 function toAppError(error: unknown, log: Logger): AppError {

@@ -1,0 +1,6 @@
+// The app's development entry: the production app, with stand-ins handed in.
+import { createApp } from '@evenhouse/mobile/src/App';
+import { registerRootComponent } from 'expo';
+import { localBilling } from '../services/billing';
+
+registerRootComponent(createApp({ billing: localBilling }));
