@@ -1,6 +1,5 @@
-import { getEntitlement } from '@evenhouse/core/contracts/premium';
+import { useEntitlement } from '../api/premiumApi';
 import { useAppNavigation } from '../navigation';
-import { useApiQuery } from './useApiQuery';
 
 interface Premium {
   isPremium: boolean;
@@ -10,7 +9,7 @@ interface Premium {
 
 export function usePremium(): Premium {
   const navigation = useAppNavigation();
-  const isPremium = useApiQuery(getEntitlement).data?.premium ?? false;
+  const isPremium = useEntitlement().data?.premium ?? false;
   return {
     isPremium,
     requirePremium: () => {

@@ -1,11 +1,18 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useMemo, type ReactElement } from 'react';
+import { lazyComponent } from '../components/ui/lazyComponent';
 import { t } from '../locales';
+import { useSession } from '../stores/session';
 import { useTheme } from '../theme';
 import { navigationRef } from './index';
 import { linking } from './linking';
 import { RootStack } from './RootStack';
+
+const SignedInEffects = lazyComponent<object>(
+  async () => (await import('../components/home/SignedInEffects')).SignedInEffects,
+  () => null,
+);
 
 const documentTitle = {
   formatter: (options?: { title?: string }): string =>
@@ -14,6 +21,7 @@ const documentTitle = {
 
 export function Navigation(): ReactElement {
   const { colors, dark } = useTheme();
+  const userId = useSession((session) => session.user?.id);
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -31,6 +39,7 @@ export function Navigation(): ReactElement {
       onReady={hideSplash}
     >
       <RootStack />
+      {userId && <SignedInEffects key={userId} />}
     </NavigationContainer>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles, type Theme } from '../../theme';
+import { AdBanner } from '../discover/AdBanner';
 import { FloatingTabs, type TabsState } from './FloatingTabs';
 
 const LEAST_LIFT = 12;
@@ -21,6 +22,7 @@ export function Dock({ onHeight, ...tabs }: DockProps): ReactElement {
       }}
       style={[styles.dock, { paddingBottom }]}
     >
+      <AdBanner />
       <FloatingTabs {...tabs} />
     </View>
   );

@@ -4,7 +4,7 @@ import { currentLocale } from '../../locales';
 import { radius, seriesColor, useTheme } from '../../theme';
 import { Icon } from './Icon';
 import { Label } from './Label';
-import { Picture } from './Picture';
+import { ServerPicture } from './ServerPicture';
 
 export interface AvatarProps {
   name: string;
@@ -45,7 +45,7 @@ export function Avatar({
           {initialsOf(name)}
         </Label>
       )}
-      {url ? <Picture source={{ uri: url }} alt="" style={StyleSheet.absoluteFill} /> : null}
+      {url ? <ServerPicture url={url} size="thumbnail" style={StyleSheet.absoluteFill} /> : null}
     </View>
   );
 }

@@ -1,1 +1,31 @@
-export const premium = {};
+export const premium = {
+  title: 'Premium',
+  headline: 'Get the full picture',
+  pitch: 'Splitting, chores, bills and chat are always free. Premium adds the extras.',
+  benefits: {
+    stats: { title: 'Graphs and statistics', text: 'Where the money goes, month by month.' },
+    share: { title: 'Share your graphs', text: 'Send them as a picture through any app.' },
+    photos: { title: 'Photo attachments', text: 'On expenses, on bills and in the chat.' },
+    noAds: { title: 'No ads', text: 'The banner above the tabs goes away.' },
+  },
+  plans: 'Choose a plan',
+  packages: {
+    month: { title: 'Monthly', terms: 'Renews every month', buy: 'Subscribe for %{price} a month' },
+    year: { title: 'Yearly', terms: 'Renews every year', buy: 'Subscribe for %{price} a year' },
+    lifetime: { title: 'Lifetime', terms: 'Pay once', buy: 'Buy for %{price}' },
+  },
+  cancelAnytime: 'A subscription renews until you cancel it in the store’s settings.',
+  restore: 'Restore purchases',
+  unavailableTitle: 'Purchases are not available',
+  unavailable: 'Whoever runs this Evenhouse server can turn Premium on for your account.',
+  cancelled: 'The purchase was cancelled. You have not been charged.',
+  failed: 'The purchase did not go through. Try again, or use another way to pay.',
+  nothingToRestore: 'The store has no earlier purchase to restore.',
+  restoreFailed: 'The store could not be reached. Try again in a moment.',
+  unconfirmed:
+    'The store has your purchase, but we could not confirm it yet. Tap “Restore purchases” in a moment; you will not pay twice.',
+  welcome: 'Premium is on. Enjoy!',
+  activeHeadline: 'You have Premium',
+  activeUntil: 'It runs until %{date}.',
+  activeForGood: 'It has no end date.',
+};

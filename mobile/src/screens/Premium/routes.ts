@@ -5,4 +5,16 @@ export type PremiumParams = {
   Stats: undefined;
 };
 
-export const premiumRoutes: Routes<PremiumParams> = {};
+export const premiumRoutes: Routes<PremiumParams> = {
+  Paywall: {
+    path: 'premium',
+    needs: 'user',
+    modal: true,
+    load: async () => (await import('./PaywallScreen')).PaywallScreen,
+  },
+  Stats: {
+    path: 'stats',
+    needs: 'house',
+    load: async () => (await import('./StatsScreen')).StatsScreen,
+  },
+};

@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { RenewalCheck } from '../premium/RenewalCheck';
+import { ReminderEffects } from '../reminders/ReminderEffects';
+
+/** What runs behind every screen for as long as someone is signed in. */
+export function SignedInEffects(): ReactElement {
+  return (
+    <>
+      <ReminderEffects />
+      <RenewalCheck />
+    </>
+  );
+}
