@@ -15,3 +15,7 @@ export async function countHit(db: Db, key: string, now: Date, resetsAt: Date): 
 export async function deleteHits(db: Db, keyPrefix: string): Promise<void> {
   await db.run('DELETE FROM rate_limits WHERE starts_with(key, $1)', [keyPrefix]);
 }
+
+export async function uncountHit(db: Db, key: string): Promise<void> {
+  await db.run('UPDATE rate_limits SET hits = hits - 1 WHERE key = $1 AND hits > 0', [key]);
+}

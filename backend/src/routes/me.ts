@@ -1,6 +1,8 @@
+import { OK } from '@evenhouse/core/contracts/fields';
 import {
   changePassword,
   confirmEmailChange,
+  deleteMe,
   getMe,
   previewDeletion,
   requestEmailChange,
@@ -17,6 +19,7 @@ import {
   setPassword,
   startEmailChange,
 } from '../services/account';
+import { deleteAccount } from '../services/deleteAccount';
 import { ofLiveAccount } from '../services/sessions';
 import { visitorOf } from '../services/visitor';
 import { route, type Route } from './route';
@@ -48,4 +51,10 @@ export const meRouter: Route[] = [
   route(previewDeletion, async ({ app, userId }) => ({
     houses: await findHousesAtStake(app.db, userId),
   })),
+
+  route(deleteMe, async ({ app, userId, sessionId, body }) => {
+    await requireProof(app, { userId, sessionId }, body);
+    await deleteAccount(app, userId);
+    return OK;
+  }),
 ];

@@ -14,6 +14,7 @@ import {
   type Purpose,
 } from '../models/challenges';
 import { spendAllowance, type Allowance } from './allowance';
+import { sendOrRefuse } from './sendOrRefuse';
 import { translator } from './translate';
 import type { Visitor } from './visitor';
 
@@ -67,13 +68,9 @@ export async function mailCode(
   const codeHash = refusal ? null : hashCode(app, { challengeId: id, code });
   const expiresAt = addMinutes(app.clock.now(), CODE_MINUTES);
   await insertChallenge(app.db, { id, purpose, email, userId, codeHash, newcomer }, expiresAt);
-  try {
-    await app.mailer.send(composeMail(request, code, visitor));
-  } catch (error) {
-    // Not the message, which can quote the address.
-    app.log.error({ code: (error as NodeJS.ErrnoException).code }, 'a code could not be mailed');
-    throw new AppError(503, 'mail_unavailable');
-  }
+  await sendOrRefuse(app, 'mail_unavailable', () =>
+    app.mailer.send(composeMail(request, code, visitor)),
+  );
   return { challengeId: id };
 }
 
