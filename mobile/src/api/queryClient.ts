@@ -1,0 +1,72 @@
+import { fillPath, type Endpoint, type Resource } from '@evenhouse/core/contracts/endpoint';
+import { QueryCache, QueryClient, type Query } from '@tanstack/react-query';
+import { useCurrentHouse } from '../stores/currentHouse';
+import { ApiError, isRefusal, type CallInput } from './client';
+
+export type ApiQueryKey = readonly [
+  resource: Resource,
+  houseId: string | null,
+  path: string,
+  query: unknown,
+];
+
+export function queryKeyOf<E extends Endpoint>(
+  endpoint: E,
+  { params, query }: CallInput<E> = {},
+): ApiQueryKey {
+  const { houseId = null } = (params ?? {}) as { houseId?: string };
+  return [endpoint.resource, houseId, fillPath(endpoint.path, params), query ?? {}];
+}
+
+export function houseOf({ queryKey }: { queryKey: readonly unknown[] }): string | null {
+  return (queryKey as ApiQueryKey)[1];
+}
+
+export const queryClient = new QueryClient({
+  queryCache: new QueryCache({
+    onError: (error, query) => {
+      if (error instanceof ApiError && error.code === 'house_not_found')
+        forgetHouse(houseOf(query));
+    },
+  }),
+  defaultOptions: {
+    queries: {
+      // The socket says when something is stale; the interval covers an event that got lost.
+      staleTime: 30_000,
+      refetchInterval: 60_000,
+      refetchOnWindowFocus: 'always',
+      refetchOnReconnect: 'always',
+      gcTime: Infinity,
+      retry: (failures, error) => failures < 2 && !isRefusal(error),
+    },
+    // An action that needs a connection says so at once, and never waits to happen later.
+    mutations: { networkMode: 'always' },
+  },
+});
+
+/** For a house that the user is no longer in. */
+export function forgetHouse(houseId: string | null): void {
+  const current = useCurrentHouse.getState();
+  if (current.houseId === houseId) current.select(null);
+  queryClient.removeQueries({ predicate: (query) => houseOf(query) === houseId });
+  void refetchResources(['houses']);
+}
+
+/** Without `resources`, everything. Resolves once what is on screen has been fetched again. */
+export async function refetchResources(
+  resources?: readonly Resource[],
+  houseId?: string,
+): Promise<void> {
+  const predicate = (query: Query): boolean =>
+    (!resources || resources.includes((query.queryKey as ApiQueryKey)[0])) &&
+    (!houseId || (houseOf(query) ?? houseId) === houseId);
+  // A first load is left to finish, but its answer may be older than the change.
+  const afterFirstLoads = queryClient
+    .getQueryCache()
+    .findAll({ predicate, fetchStatus: 'fetching' })
+    .filter(({ state }) => state.data === undefined)
+    .map(({ promise, queryKey }) =>
+      promise?.then(() => queryClient.invalidateQueries({ queryKey, exact: true })),
+    );
+  await Promise.allSettled([queryClient.invalidateQueries({ predicate }), ...afterFirstLoads]);
+}
