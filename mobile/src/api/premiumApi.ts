@@ -1,19 +1,15 @@
-import { getEntitlement, redeemReceipt, type Entitlement } from '@evenhouse/core/contracts/premium';
-import type { UseQueryResult } from '@tanstack/react-query';
-import { useCallback } from 'react';
-import { useApiQuery } from '../hooks/useApiQuery';
+import { getEntitlement, redeemReceipt } from '@evenhouse/core/contracts/premium';
+import { useApiQuery, type ApiQuery } from '../hooks/useApiQuery';
 import type { StorePurchase } from '../services/billing';
 import { callApi } from './client';
+import { queryClient, queryKeyOf } from './queryClient';
 
-export function useEntitlement(): UseQueryResult<Entitlement> {
+export function useEntitlement(): ApiQuery<typeof getEntitlement> {
   return useApiQuery(getEntitlement);
 }
 
-/** Hands the server a receipt, and settles once the app holds the entitlement that came of it. */
-export function useRedeem(): (purchase: StorePurchase) => Promise<unknown> {
-  const { refetch } = useEntitlement();
-  return useCallback(
-    ({ receipt }) => callApi(redeemReceipt, { body: { receipt } }).finally(refetch),
-    [refetch],
-  );
+/** Hands the server a receipt to check. */
+export async function redeem({ receipt }: StorePurchase): Promise<void> {
+  const entitlement = await callApi(redeemReceipt, { body: { receipt } });
+  queryClient.setQueryData(queryKeyOf(getEntitlement), entitlement);
 }

@@ -1,7 +1,6 @@
-import { getStats, type Stats, type StatsPeriod } from '@evenhouse/core/contracts/stats';
-import type { UseQueryResult } from '@tanstack/react-query';
-import { useApiQuery } from '../hooks/useApiQuery';
+import { getStats, type StatsPeriod } from '@evenhouse/core/contracts/stats';
+import { useApiQuery, type ApiQuery } from '../hooks/useApiQuery';
 
-export function useStats(period: StatsPeriod): UseQueryResult<Stats> {
+export function useStats(period: StatsPeriod): ApiQuery<typeof getStats> {
   return useApiQuery(getStats, { query: period });
 }

@@ -2,6 +2,7 @@ import { fieldErrors } from '@evenhouse/core/locales/fieldErrors';
 import { parseAmount } from '@evenhouse/core/money/parseAmount';
 import { useRef, useState } from 'react';
 import type * as z from 'zod';
+import { ApiError } from '../api/client';
 import { currentLocale, t } from '../locales';
 import { errorMessage } from '../services/errorMessage';
 
@@ -54,7 +55,7 @@ function byField(messages: Record<string, string>, values: object): Errors {
 }
 
 function messagesOf(error: unknown): Record<string, string> {
-  const { fields = {} } = error as { fields?: Record<string, string> };
+  const fields = (error instanceof ApiError && error.fields) || {};
   return Object.keys(fields).length > 0 ? fields : { [WHOLE_FORM]: errorMessage(error) };
 }
 

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useEntitlement, useRedeem } from '../../api/premiumApi';
+import { redeem, useEntitlement } from '../../api/premiumApi';
 import { getAppServices } from '../../services/appServices';
 
 /**
@@ -10,7 +10,6 @@ import { getAppServices } from '../../services/appServices';
 export function RenewalCheck(): null {
   const entitlement = useEntitlement().data;
   const endedAt = entitlement?.premium === false ? entitlement.expiresAt : null;
-  const redeem = useRedeem();
   const { mutate: renew } = useMutation({
     mutationFn: async () => {
       const purchase = await getAppServices().billing?.getEntitlement();

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { ApiError } from '../../api/client';
-import { useRedeem } from '../../api/premiumApi';
+import { isRefusal } from '../../api/client';
+import { redeem } from '../../api/premiumApi';
 import { t } from '../../locales';
 import type { BillingService, StorePurchase } from '../../services/billing';
 import { toast } from '../ui/toast';
@@ -25,7 +25,6 @@ interface Purchase {
 }
 
 export function usePurchase(billing: BillingService, onUnlocked?: () => void): Purchase {
-  const redeem = useRedeem();
   const [busy, setBusy] = useState<Step | null>(null);
   const [problem, setProblem] = useState<Problem | null>(null);
 
@@ -40,10 +39,9 @@ export function usePurchase(billing: BillingService, onUnlocked?: () => void): P
       toast({ message: t('premium.welcome') });
       onUnlocked?.();
     } catch (error) {
-      const refused = error instanceof ApiError && error.status >= 400 && error.status < 500;
       // Someone who has paid must not be told to try buying again.
       const otherwise = t(purchase ? 'premium.unconfirmed' : WORDING[step].failed);
-      setProblem({ message: refused ? error.message : otherwise, tone: 'danger' });
+      setProblem({ message: isRefusal(error) ? error.message : otherwise, tone: 'danger' });
     } finally {
       setBusy(null);
     }
