@@ -40,6 +40,7 @@ export default defineConfig(
     languageOptions: { globals: globals.node },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
+  { files: ['mobile/public/**/*.js'], languageOptions: { globals: globals.browser } },
   {
     files: ['mobile/test/**'],
     languageOptions: { globals: globals.jest },

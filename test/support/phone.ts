@@ -1,5 +1,7 @@
+import { getMe } from '@evenhouse/core/contracts/me';
 import type { Browser, BrowserContext, BrowserContextOptions } from '@playwright/test';
 import type { TestUser } from '../../backend/test/support/server';
+import { houseKey, SESSION_KEY } from '../../mobile/src/stores/storageKeys';
 import { PHONE } from './chromium';
 
 export interface PhoneOptions extends BrowserContextOptions {
@@ -8,11 +10,11 @@ export interface PhoneOptions extends BrowserContextOptions {
 }
 
 /** What the app would have stored had this user signed in and chosen this house. */
-async function storedSession(
-  user: TestUser,
-  houseId: string | null,
-): Promise<Record<string, string>> {
-  return { token: user.token, houseId: String(houseId) };
+async function storedSession(user: TestUser, houseId = ''): Promise<Record<string, string>> {
+  return {
+    [SESSION_KEY]: JSON.stringify({ token: user.token, user: await user.call(getMe) }),
+    [houseKey(user.id)]: houseId,
+  };
 }
 
 export async function newPhone(
@@ -21,7 +23,7 @@ export async function newPhone(
   user: TestUser | null,
   { house, ...options }: PhoneOptions = {},
 ): Promise<BrowserContext> {
-  const stored = user ? await storedSession(user, house?.id ?? null) : {};
+  const stored = user ? await storedSession(user, house?.id) : {};
   const localStorage = Object.entries(stored).map(([name, value]) => ({ name, value }));
   return browser.newContext({
     ...PHONE,
