@@ -8,5 +8,5 @@ export async function prepareDevDatabase({ reset }: { reset: boolean }): Promise
   if (reset) await administer(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)}`);
   const { rowCount } = await administer('SELECT FROM pg_database WHERE datname = $1', [name]);
   if (rowCount === 0) await administer(`CREATE DATABASE ${pg.escapeIdentifier(name)}`);
-  return url;
+  return databaseUrl(name);
 }

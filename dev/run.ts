@@ -1,9 +1,9 @@
 // `npm run dev`: the API, the inbox and Expo, ended together.
 import { once } from 'node:events';
 import { createServer } from 'node:net';
+import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 import concurrently from 'concurrently';
-import { lanNetwork } from 'lan-network';
 import { renderUnicodeCompact } from 'uqr';
 import { copyPublicFolderToDev, EXPO_ENV } from '../scripts/expo';
 import { fromRoot } from '../scripts/paths';
@@ -25,6 +25,16 @@ async function assertFree(port: number): Promise<void> {
     throw new Error(`Port ${port} is taken. Choose other ports with: PORT=5100 npm run dev`);
   });
   await once(probe.close(), 'close');
+}
+
+/** `HOST` chooses, on a computer that is on several networks. */
+function wifiAddress(): string {
+  const addresses = Object.values(networkInterfaces()).flatMap((list) => list ?? []);
+  const address =
+    process.env.HOST ||
+    addresses.find(({ family, internal }) => family === 'IPv4' && !internal)?.address;
+  if (!address) throw new Error('This computer is on no network.');
+  return address;
 }
 
 function welcome(host: string): string {
@@ -52,7 +62,7 @@ ${
 async function run(): Promise<void> {
   await Promise.all(Object.values(ports).map(assertFree));
   const databaseUrl = await prepareDevDatabase(options);
-  const host = options.wifi ? (await lanNetwork()).address : 'localhost';
+  const host = options.wifi ? wifiAddress() : 'localhost';
   const apiUrl = `http://${host}:${ports.api}`;
   copyPublicFolderToDev();
 
@@ -71,7 +81,7 @@ async function run(): Promise<void> {
       {
         name: 'app',
         command: `expo start --port ${ports.app} ${options.wifi ? '--lan' : '--localhost'}`,
-        env: { ...EXPO_ENV, EXPO_PUBLIC_API_URL: apiUrl },
+        env: { ...EXPO_ENV, EXPO_PUBLIC_API_URL: apiUrl, REACT_NATIVE_PACKAGER_HOSTNAME: host },
       },
     ],
     { cwd: fromRoot('dev'), killOthersOn: ['failure', 'success'], prefixColors: 'auto' },

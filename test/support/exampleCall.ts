@@ -19,6 +19,35 @@ const FILES: Record<string, Buffer> = {
   ),
 };
 
+const FOR_A_PAID_BILL = /^DELETE .*payment$|bills.*expense$/;
+const FOR_A_NAME_ONLY_MEMBER = /^PUT .*:userId$|:userId\/invite$/;
+
+const FIXED_HINTS = {
+  confirmFormerMember: 'true',
+  skipUnreadable: 'true',
+  removeVanished: 'false',
+  skipped: [],
+  photoUrl: null,
+  imageUrl: null,
+  cursor: null,
+  url: 'https://example.test',
+  phone: '+491512345678',
+  iban: 'DE89370400440532013000',
+  code_challenge: 'a'.repeat(43),
+  codeVerifier: 'a'.repeat(43),
+  people: 'new,new',
+  rates: 'GBP:1.17',
+};
+
+const HINTS_BY_ROUTE: Record<string, Row> = {
+  'GET /houses/:houseId/stats': { to: new Date().toISOString().slice(0, 7) },
+  'POST /me/email': { email: 'another@example.test' },
+  'POST /houses/:houseId/absences': {
+    lastDay: new Date(Date.now() + 7 * 86_400_000).toISOString().slice(0, 10),
+  },
+  'POST /houses/:houseId/invites/email': { userId: undefined },
+};
+
 export async function houseTables(db: Db): Promise<string[]> {
   const rows = await db.many<{ name: string }>(
     `SELECT table_name AS name FROM information_schema.columns NATURAL JOIN information_schema.tables
@@ -28,12 +57,17 @@ export async function houseTables(db: Db): Promise<string[]> {
 }
 
 /** A live record of the house, from the table that a path's segment names. */
-async function recordFor(db: Db, segment: string, houseId: string): Promise<Row | undefined> {
+async function recordFor(
+  db: Db,
+  segment: string,
+  houseId: string,
+  paid: boolean,
+): Promise<Row | undefined> {
   if (segment === 'content') return db.maybeOne('SELECT * FROM content_items LIMIT 1');
   const table = (await houseTables(db)).find((name) => name.endsWith(segment.replace('-', '_')));
   if (!table) return undefined;
   const rows = await db.many<Row>(`SELECT * FROM ${table} WHERE house_id = $1`, [houseId]);
-  return rows.findLast((row) => !row.deleted && !row.deleted_at) ?? rows[0];
+  return rows.findLast((row) => !row.deleted && Boolean(row.paid_at) === paid) ?? rows[0];
 }
 
 /**
@@ -45,16 +79,20 @@ export async function exampleCall(
   endpoint: Endpoint,
   house: TestHouse,
   caller: TestUser,
-  withOptional = false,
+  withFilters = false,
 ) {
   const housemate = house.members.findLast(({ id }) => id !== caller.id) ?? caller;
+  const nameOnly = await db.maybeOne<{ userId: string }>(
+    `SELECT "userId" FROM house_members WHERE house_id = $1 AND "nameOnly" AND status = 'active' AND $2`,
+    [house.id, FOR_A_NAME_ONLY_MEMBER.test(routeName(endpoint))],
+  );
   const params: Record<string, string> = {};
   let record: Row | undefined = await db.one('SELECT * FROM houses WHERE id = $1', [house.id]);
   for (const [, segment = '', name = ''] of endpoint.path.matchAll(/([\w-]+)\/:(\w+)/g)) {
     if (name === 'houseId') params[name] = house.id;
-    else if (name === 'userId') params[name] = housemate.id;
+    else if (name === 'userId') params[name] = nameOnly?.userId ?? housemate.id;
     else {
-      record = await recordFor(db, segment, house.id);
+      record = await recordFor(db, segment, house.id, FOR_A_PAID_BILL.test(routeName(endpoint)));
       params[name] = String(record?.id ?? NOBODY);
     }
   }
@@ -67,21 +105,21 @@ export async function exampleCall(
     userId: housemate.id,
     assigneeId: housemate.id,
     rotation: [caller.id, housemate.id],
-    skipped: [],
     houseId: house.id,
     name: house.name,
     currency: house.currency,
     timeZone: house.timeZone,
     email: caller.email,
     password: caller.password,
-    currentPassword: caller.password,
-    code: '234567',
-    photoUrl: null,
-    cursor: null,
+    code: /invites|join/.test(endpoint.path) ? record?.invite_code : '234567',
     version: record?.version,
-    dueDate: record?.next_due,
+    dueDate: record?.next_due ?? '2150-01-01',
   };
-  const { query, body } = exampleInput(endpoint, (field) => hints[field], withOptional);
+  const { query, body } = exampleInput(
+    endpoint,
+    { ...FIXED_HINTS, ...hints, ...HINTS_BY_ROUTE[routeName(endpoint)] },
+    withFilters,
+  );
   return { params, query, body: FILES[endpoint.rawBody?.contentTypes[0] ?? ''] ?? body };
 }
 

@@ -5,11 +5,10 @@ import * as z from 'zod';
 type Schema = z.core.JSONSchema.JSONSchema;
 
 /** Values by field name, for what a schema cannot tell: which person, which currency. */
-export type Hints = (field: string) => unknown;
+export type Hints = Record<string, unknown>;
 
 function example(schema: Schema, field: string, hints: Hints, withOptional: boolean): unknown {
-  const hinted = hints(field);
-  if (hinted !== undefined) return hinted;
+  if (field in hints) return hints[field];
   const [variant] = schema.anyOf ?? schema.oneOf ?? [];
   if (variant) return example(variant, field, hints, withOptional);
   if (schema.const !== undefined) return schema.const;
@@ -36,9 +35,9 @@ function example(schema: Schema, field: string, hints: Hints, withOptional: bool
   }
 }
 
-/** A query and a body that follow the endpoint's contract. */
-export function exampleInput(endpoint: Endpoint, hints: Hints, withOptional = false) {
-  const of = (contract?: z.ZodType) =>
+/** A body with every field of the endpoint's contract, and a query with or without its filters. */
+export function exampleInput(endpoint: Endpoint, hints: Hints, withFilters: boolean) {
+  const of = (contract: z.ZodType | undefined, withOptional: boolean) =>
     contract &&
     example(
       z.toJSONSchema(contract, { io: 'input', unrepresentable: 'any' }),
@@ -47,7 +46,7 @@ export function exampleInput(endpoint: Endpoint, hints: Hints, withOptional = fa
       withOptional,
     );
   return {
-    query: of(endpoint.query) as Record<string, unknown> | undefined,
-    body: of(endpoint.body),
+    query: of(endpoint.query, withFilters || endpoint.method !== 'get') as Hints | undefined,
+    body: of(endpoint.body, true),
   };
 }

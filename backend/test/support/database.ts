@@ -5,10 +5,11 @@ import pg from 'pg';
 
 // The socket lets PostgreSQL trust the computer's user without a password.
 const socketDir = ['/var/run/postgresql', '/tmp'].find((dir) => existsSync(`${dir}/.s.PGSQL.5432`));
-const localUrl = `postgres://${encodeURIComponent(userInfo().username)}@${socketDir ? encodeURIComponent(socketDir) : '127.0.0.1'}:5432/postgres`;
+const localUrl = `postgres://${socketDir ? encodeURIComponent(socketDir) : '127.0.0.1'}:5432/postgres`;
 
 export function databaseUrl(name: string) {
   const url = new URL(process.env.DATABASE_URL ?? localUrl);
+  url.username ||= process.env.PGUSER ?? userInfo().username;
   url.pathname = name;
   return url.href;
 }
@@ -31,5 +32,9 @@ export async function administer(sql: string, values: unknown[] = []) {
 export async function createTestDatabase() {
   const name = `evenhouse_test_${randomBytes(6).toString('hex')}`;
   await administer(`CREATE DATABASE ${name}`);
-  return { name, url: databaseUrl(name), drop: () => administer(`DROP DATABASE ${name} WITH (FORCE)`) };
+  return {
+    name,
+    url: databaseUrl(name),
+    drop: () => administer(`DROP DATABASE ${name} WITH (FORCE)`),
+  };
 }
