@@ -25,9 +25,8 @@ export const settlementSchema = transferSchema.extend({
 });
 export type Settlement = z.infer<typeof settlementSchema>;
 
-export const newSettlementSchema = z
+export const paymentSchema = z
   .object({
-    clientId: idField,
     fromUserId: idField,
     toUserId: idField,
     amountMinor: amountField,
@@ -40,6 +39,8 @@ export const newSettlementSchema = z
     path: ['toUserId'],
     message: 'settlement_to_self',
   });
+
+const newSettlementSchema = paymentSchema.safeExtend({ clientId: idField });
 export type NewSettlement = z.infer<typeof newSettlementSchema>;
 
 export const listSettlements = defineEndpoint({

@@ -1,4 +1,4 @@
-import { isSEPACountry } from 'ibantools';
+import { friendlyFormatIBAN, isSEPACountry } from 'ibantools';
 import { toDecimalString } from '../money/formatMoney';
 
 const MAX_SEPA_CENTS = 99_999_999_999;
@@ -38,4 +38,8 @@ export function sepaQrText({
   return ['BCD', '002', '1', 'SCT', '', payee, iban, amount, '', '', field(reference, 140)].join(
     '\n',
   );
+}
+
+export function spacedIban(iban: string | null): string {
+  return friendlyFormatIBAN(iban ?? '') ?? '';
 }

@@ -17,7 +17,7 @@ import { useSession } from '../stores/session';
 import { serverUrl } from './serverUrl';
 
 const TIMEOUT_MS = 15_000;
-const FILE_TIMEOUT_MS = 180_000;
+export const FILE_TIMEOUT_MS = 180_000;
 
 /** A refusal by the server or, with status 0, no answer from it. */
 export class ApiError extends Error {
