@@ -29,7 +29,10 @@ export function useApiList<E extends Endpoint>(
   const list = useInfiniteQuery({
     queryKey: [...queryKeyOf(endpoint, input), 'pages'],
     queryFn: ({ pageParam: cursor }) =>
-      callApi(endpoint, { ...input, query: { ...input.query, cursor } as CallInput<E>['query'] }),
+      callApi(endpoint, {
+        ...input,
+        query: { ...(input.query as object), cursor } as CallInput<E>['query'],
+      }),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => (page as Page<unknown>).nextCursor,
     enabled: enabled && hasHouse(input),

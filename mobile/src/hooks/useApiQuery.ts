@@ -15,7 +15,11 @@ export interface QueryOptions {
 export function useApiQuery<E extends Endpoint>(
   endpoint: E,
   given?: CallInput<E>,
-  { enabled = true, keepPrevious }: QueryOptions = {},
+  {
+    enabled = true,
+    keepPrevious,
+    initialData,
+  }: QueryOptions & { initialData?: () => ResponseOf<E> | undefined } = {},
 ): ApiQuery<E> {
   const { inHouse, hasHouse } = useInHouse(endpoint);
   const input = inHouse(given);
@@ -23,6 +27,8 @@ export function useApiQuery<E extends Endpoint>(
     queryKey: queryKeyOf(endpoint, input),
     queryFn: () => callApi(endpoint, input),
     enabled: enabled && hasHouse(input),
+    initialData,
+    initialDataUpdatedAt: 0,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });
 }
