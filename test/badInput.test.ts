@@ -13,7 +13,7 @@ const SEED = Number(process.env.SEED ?? 1);
 
 const asCursor = (position: unknown) => Buffer.from(JSON.stringify(position)).toString('base64url');
 
-const ANY_FIELD = [undefined, null, true, [], [null], {}, { toString: 1 }, '', 1, 'x'];
+const ANY_FIELD: unknown[] = [undefined, null, true, [], [null], {}, { toString: 1 }, '', 1, 'x'];
 const NUMBERS = [0, -1, 0.5, 2 ** 15, 2 ** 31, 1e12, 2 ** 53 - 1, 1e308];
 const TEXTS = [
   ...[

@@ -4,6 +4,7 @@ import type { TestServer } from '../../backend/test/support/server';
 import { addSample } from '../../dev/sample/index';
 import type { Sample } from '../../dev/sample/sample';
 import { expect, test as journey } from './journey';
+import { withWebServer } from './webServer';
 
 /** How to reach one screen. All share the sample house, so `reach` opens things and saves none. */
 export interface TourScreen {
