@@ -1,9 +1,10 @@
 import { shiftDay } from '@evenhouse/core/dates/days';
+import { sweepReminders } from '../../backend/src/services/reminders';
 import { addChore, goAway, tapDone } from '../../backend/test/support/schedules';
 import type { TestUser } from '../../backend/test/support/server';
 import type { Sample } from './sample';
 
-export async function addChores({ people, rewind, today }: Sample): Promise<void> {
+export async function addChores({ app, people, rewind, today }: Sample): Promise<void> {
   const { maya, jonas, priya, tom, elif } = people;
 
   /** Adds a chore that began `startedAgo` days ago, and has each assignee do it on the days given. */
@@ -45,4 +46,5 @@ export async function addChores({ people, rewind, today }: Sample): Promise<void
 
   rewind(0);
   await goAway(priya, shiftDay(today, 10), shiftDay(today, 17));
+  await sweepReminders(app);
 }

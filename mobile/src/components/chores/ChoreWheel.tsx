@@ -11,6 +11,9 @@ import { pegSpacing, pointAt, RADIUS, VIEW_BOX, WHEEL_UNITS } from './wheelGeome
 import { WheelSeat } from './WheelSeat';
 import { seatsOf } from './wheelSeats';
 
+// A rounded triangle that hangs from 0,0, the point it swings around.
+const POINTER = 'M -8 -5 H 8 Q 15 -5 11.5 1.5 L 3 16 Q 0 21 -3 16 L -11.5 1.5 Q -15 -5 -8 -5 Z';
+
 function Pegs({ spacing }: { spacing: number }): ReactElement {
   const { colors } = useTheme();
   return (
@@ -37,15 +40,8 @@ function Pointer({ angle, spacing }: { angle: Animated.Value; spacing: number })
   );
   return (
     <Animated.View style={[styles.pointer, { transform: [{ rotate }] }]}>
-      <Svg width={28} height={52} viewBox="-14 -26 28 52">
-        <Path
-          d="M 0 22 L -9.5 5.5 A 11 11 0 1 1 9.5 5.5 Z"
-          fill={colors.text}
-          stroke={colors.surface}
-          strokeWidth={3}
-          strokeLinejoin="round"
-        />
-        <Circle r={3.5} fill={colors.surface} />
+      <Svg width={36} height={48} viewBox="-18 -24 36 48">
+        <Path d={POINTER} fill={colors.text} stroke={colors.surface} strokeWidth={2.5} />
       </Svg>
     </Animated.View>
   );
@@ -129,5 +125,5 @@ const createStyles = ({ colors, shadow }: Theme) =>
       pointerEvents: 'none',
     },
     disc: { position: 'absolute', inset: 0 },
-    pointer: { position: 'absolute', top: -28 },
+    pointer: { position: 'absolute', top: -27 },
   });

@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { useId, type ReactElement } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 import { useHouse } from '../../hooks/useHouse';
 import { useSpring } from '../../hooks/useSpring';
 import { radius, seriesColor, useStyles, useTheme, type Theme } from '../../theme';
+import { darkColors } from '../../theme/colors';
 import { Icon, type IconName } from '../ui/Icon';
 import { Label } from '../ui/Label';
 import { MemberAvatar } from '../ui/MemberAvatar';
@@ -27,6 +28,22 @@ const MARKS: Partial<Record<SeatState, IconName>> = {
 
 const MOST_SEATS_WITH_NAMES = 7;
 
+function Wedge({ path, color }: { path: string; color: string }): ReactElement {
+  const id = useId();
+  const paint = `url(#${id})`;
+  return (
+    <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
+      <Defs>
+        <RadialGradient id={id} cx={0} cy={0} r={RADIUS.outer} gradientUnits="userSpaceOnUse">
+          <Stop offset={0} stopColor="white" />
+          <Stop offset={0.85} stopColor={color} />
+        </RadialGradient>
+      </Defs>
+      <Path d={path} fill={paint} stroke={paint} strokeWidth={CORNER * 2} strokeLinejoin="round" />
+    </Svg>
+  );
+}
+
 export function WheelSeat({
   userId,
   state,
@@ -44,31 +61,24 @@ export function WheelSeat({
   const between = (rest: number, lifted: number): Animated.AnimatedInterpolation<number> =>
     lift.interpolate({ inputRange: [0, 1], outputRange: [rest, lifted] });
 
+  // Wedges are large fills, so both themes use the bright shade of a member's colour.
   const own = seriesColor(
-    colors,
+    darkColors,
     members.findIndex((member) => member.userId === userId),
   );
   const color = dimmed ? colors.neutral.fill : own;
   const named = seatCount <= MOST_SEATS_WITH_NAMES;
   const { x, y } = pointAt((RADIUS.seats + (named ? 0 : 6)) * scale, index * sweepOf(seatCount));
   const place = [{ translateX: x }, { translateY: y }, { rotate: upright }];
-  const ink = current ? colors.onSeries : dimmed ? colors.muted : colors.text;
+  const ink = current ? darkColors.onSeries : dimmed ? colors.muted : colors.text;
   const mark = MARKS[state];
 
   return (
     <Animated.View style={[styles.layer, { transform: [{ scale: between(1, 1.04) }] }]}>
       <Animated.View
-        style={[styles.layer, { opacity: between(dimmed ? 0.1 : dark ? 0.24 : 0.2, 1) }]}
+        style={[styles.layer, { opacity: between(dimmed ? 0.1 : dark ? 0.26 : 0.3, 1) }]}
       >
-        <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
-          <Path
-            d={wedgePath(index, seatCount)}
-            fill={color}
-            stroke={color}
-            strokeWidth={CORNER * 2}
-            strokeLinejoin="round"
-          />
-        </Svg>
+        <Wedge path={wedgePath(index, seatCount)} color={color} />
       </Animated.View>
       <Animated.View style={[styles.person, { width: 58 * scale, transform: place }]}>
         <View style={styles.ring}>

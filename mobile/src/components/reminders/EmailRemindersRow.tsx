@@ -11,7 +11,7 @@ export function EmailRemindersRow(): ReactElement | null {
   const update = useApiMutation(updateMe);
   if (!user?.email) return null;
 
-  const asked = update.isPending ? update.variables.body.emailReminders : undefined;
+  const asked = update.isPending ? update.variables?.body?.emailReminders : undefined;
   return (
     <ToggleRow
       icon="mail-outline"

@@ -76,7 +76,7 @@ function ChoreEditor({ chore, suggestion }: { chore?: Chore; suggestion?: string
           <MemberPicker
             label={t('chores.editor.whoseTurn')}
             members={takingTurns}
-            value={turnUserId ?? rotation[reseat(chore, rotation, skipped).currentIndex]}
+            value={turnUserId ?? rotation[reseat(chore, rotation, skipped).currentIndex] ?? null}
             onChange={(userId) => form.set({ turnUserId: userId })}
           />
         </Group>

@@ -5,6 +5,7 @@ import { useAbsences, useChores } from '../../api/choresApi';
 import { ChoreBoard } from '../../components/chores/ChoreBoard';
 import { TabScreen } from '../../components/home/TabScreen';
 import { PermissionRow } from '../../components/notifications/PermissionRow';
+import { Button } from '../../components/ui/Button';
 import { Loaded } from '../../components/ui/Loaded';
 import { ScrollBody } from '../../components/ui/ScrollBody';
 import { useHouse } from '../../hooks/useHouse';
@@ -31,11 +32,15 @@ export function ChoresScreen(): ReactElement {
   return (
     <TabScreen
       title={t('common.tabs.Chores')}
-      action={{
-        icon: 'airplane-outline',
-        label: t('chores.away.action'),
-        onPress: () => navigation.navigate('Away'),
-      }}
+      action={
+        <Button
+          compact
+          variant="tinted"
+          icon="airplane-outline"
+          label={t('chores.away.action')}
+          onPress={() => navigation.navigate('Away')}
+        />
+      }
     >
       <ScrollBody
         scrollRef={scroll}
