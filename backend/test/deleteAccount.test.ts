@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { requestReset, signIn, signUp, verifyCode } from '@evenhouse/core/contracts/auth';
 import { getBalances } from '@evenhouse/core/contracts/balances';
 import { createExpense } from '@evenhouse/core/contracts/expenses';
@@ -18,9 +17,11 @@ import sharp from 'sharp';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { insertIdentity } from '../src/models/identities';
 import { grantPremium } from '../src/services/premium';
+import { expenseBody, spend } from './support/expenses';
 import { takeCode } from './support/mailedCode';
 import { startTestServer, type TestServer, type TestUser } from './support/server';
 import { connectSocket } from './support/socket';
+import { tablesHolding } from './support/tablesHolding';
 
 const IBAN = 'DE89370400440532013000';
 
@@ -31,46 +32,6 @@ beforeAll(async () => {
   server = await startTestServer({ providers: { pushSender }, settings: { LOG_LEVEL: 'silent' } });
 });
 afterAll(() => server.close());
-
-/** Searches every column of every table, so a table added later is covered by itself. */
-async function tablesHolding(...texts: string[]) {
-  const { db } = server.app;
-  const tables = await db.many<{ name: string }>(
-    `SELECT format('%I.%I', schemaname, tablename)::regclass::text AS name FROM pg_tables
-     WHERE schemaname NOT IN ('pg_catalog', 'information_schema') ORDER BY 1`,
-  );
-  const patterns = texts.map((text) => `%${text}%`);
-  const holding = [];
-  for (const { name } of tables) {
-    if (
-      await db.maybeOne(`SELECT 1 FROM ${name} whole_row WHERE whole_row::text ILIKE ANY ($1)`, [
-        patterns,
-      ])
-    )
-      holding.push(name);
-  }
-  return holding;
-}
-
-function spend(
-  payer: TestUser,
-  amountMinor: number,
-  among: TestUser[],
-  more: { houseId?: string; photoUrl?: string } = {},
-) {
-  const { houseId, photoUrl } = more;
-  const details = {
-    title: 'Groceries',
-    date: '2027-01-05',
-    category: 'groceries',
-    splitMode: 'equal',
-  };
-  const shares = among.map(({ id }) => ({ userId: id }));
-  return payer.call(createExpense, {
-    params: houseId ? { houseId } : undefined,
-    body: { ...details, clientId: randomUUID(), payerId: payer.id, amountMinor, shares, photoUrl },
-  });
-}
 
 async function newFlat(firstName = 'Ana') {
   return (await server.newHouse([firstName, 'Ben', 'Cleo'])).members as [
@@ -98,8 +59,8 @@ test('no table keeps the name, address or anything else personal, and nets still
   await server.call(requestReset, { body: { email } });
   await server.call(signUp, { body: { email, password, displayName: 'Zenobia' } });
   await server.send(signIn, { body: { email, password: 'a wrong guess' } });
-  await spend(zenobia, 1000, [zenobia, ben, cleo]);
-  await spend(ben, 3000, [zenobia, ben, cleo]);
+  await spend(zenobia, [zenobia, ben, cleo]);
+  await spend(ben, [zenobia, ben, cleo], { amountMinor: 3000 });
 
   const studio = await zenobia.call(createHouse, {
     body: { name: 'Zenobia’s studio', currency: 'EUR', timeZone: 'Europe/Berlin' },
@@ -108,7 +69,10 @@ test('no table keeps the name, address or anything else personal, and nets still
     params: { houseId: studio.id },
     body: photo,
   });
-  await spend(zenobia, 500, [zenobia], { houseId: studio.id, photoUrl });
+  await zenobia.call(createExpense, {
+    params: { houseId: studio.id },
+    body: expenseBody(zenobia, [zenobia], { photoUrl }),
+  });
   const socket = await connectSocket(server.url, zenobia.token);
 
   const { houses } = await zenobia.call(previewDeletion);
@@ -119,7 +83,7 @@ test('no table keeps the name, address or anything else personal, and nets still
   for (const { houseId } of houses) await socket.say(houseId, 'Goodbye');
 
   const personal = ['zenobia', 'quill', email, IBAN, 'her-subject', 'her-push-token', studio.id];
-  expect(await tablesHolding(...personal)).toEqual(
+  expect(await tablesHolding(server, ...personal)).toEqual(
     expect.arrayContaining([
       'challenges',
       'houses',
@@ -132,7 +96,7 @@ test('no table keeps the name, address or anything else personal, and nets still
 
   await zenobia.call(deleteMe, { body: { password } });
 
-  expect(await tablesHolding(...personal)).toEqual([]);
+  expect(await tablesHolding(server, ...personal)).toEqual([]);
   for (const table of ['sessions', 'entitlements', 'notifications', 'identities', 'challenges']) {
     expect(
       await server.app.db.many(`SELECT FROM ${table} WHERE user_id = $1`, [id]),
@@ -165,7 +129,7 @@ test('the last admin is succeeded by the longest-standing member', async () => {
 test('when everyone deletes at the same moment, the house goes with the last', async () => {
   const { id, members } = await server.newHouse();
   await Promise.all(members.map((member) => member.call(deleteMe, { body: member })));
-  expect(await tablesHolding(id)).toEqual([]);
+  expect(await tablesHolding(server, id)).toEqual([]);
 });
 
 test('joining while deleting leaves no active member without an account', async () => {

@@ -5,9 +5,11 @@ import {
   getHouse,
   joinHouse,
   listHouses,
+  listTimeZones,
   updateHouse,
 } from '@evenhouse/core/contracts/houses';
 import { namesHouse } from '@evenhouse/core/houses/membership';
+import { rawTimeZones } from '@vvo/tzdb';
 import { AppError, found } from '../appError';
 import { findHouse, housesOf } from '../models/houses';
 import { closeHouse, editHouse, startHouse } from '../services/houses';
@@ -39,4 +41,14 @@ export const housesRouter: Route[] = [
       return OK;
     }),
   ),
+
+  route(listTimeZones, () => ({
+    items: rawTimeZones
+      .map(({ name, countryName, mainCities }) => ({
+        name,
+        places: `${countryName}: ${mainCities.join(', ')}`,
+      }))
+      .sort((a, b) => (a.name < b.name ? -1 : 1)),
+    nextCursor: null,
+  })),
 ];

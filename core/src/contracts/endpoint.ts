@@ -8,6 +8,7 @@ export type Resource =
   | 'house'
   | 'members'
   | 'invites'
+  | 'timeZones'
   | 'expenses'
   | 'balances'
   | 'settlements'

@@ -94,3 +94,12 @@ export const deleteHouse = defineEndpoint({
   body: z.object({ name: textField(1, 100) }),
   response: okSchema,
 });
+
+export const listTimeZones = defineEndpoint({
+  method: 'get',
+  path: '/time-zones',
+  summary: 'Time zones to choose from, with the country and main cities of each',
+  access: 'user',
+  resource: 'timeZones',
+  response: pageOf(z.object({ name: z.string(), places: z.string() })),
+});

@@ -37,8 +37,6 @@ export const auth = {
   },
   social: {
     continueWith: 'Continue with %{provider}',
-    proof:
-      'To sign in with %{provider}, first confirm that this address is yours. You do this only once.',
     blocked: 'The sign-in window could not open. Allow pop-ups and try again.',
     returningTitle: 'Signing you in',
     returning: 'If this window stays open, close it and return to Evenhouse.',

@@ -8,7 +8,6 @@ export const photos = {
   attached: 'Photo attached',
   uploading: 'Uploading photo',
   failed: 'The photo was not added',
-  open: 'View photo',
   unavailable: 'The photo could not be loaded.',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',

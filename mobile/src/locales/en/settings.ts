@@ -2,7 +2,7 @@ export const settings = {
   title: 'Settings',
   profile: {
     changePhoto: 'Change profile photo',
-    nameSaved: 'Name saved',
+    changeName: 'Change name',
   },
   account: 'Account',
   paymentDetails: 'Payment details',
@@ -56,8 +56,9 @@ export const settings = {
     keptTitle: 'Kept for your housemates',
     kept: 'Your expenses, payments, to-dos and messages stay, under “Former member”.',
     houses: 'Your houses',
-    owe: 'You owe %{amount}. The debt stays listed.',
-    owed: 'You are owed %{amount}. It stays listed.',
+    owe: 'You owe %{amount}.',
+    owed: 'You are owed %{amount}.',
+    balanceStays: 'That stays listed, and can still be settled.',
     settled: 'You are settled up.',
     houseGoes:
       'Nobody else here has an account, so this house and all its history are deleted too.',
