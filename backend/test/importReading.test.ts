@@ -34,6 +34,12 @@ test.each(
     'a byte order mark and CRLF': `\ufeff${SPRING.replaceAll('\n', '\r\n')}`,
     'blank rows of commas': SPRING.replaceAll('\n', '\n,,,,,,,\n'),
     'a title and a footer': `Our flat, spring, all, of, it, really\n\n${SPRING}Checked by Ana\n`,
+    'a column of remarks': SPRING.replace('Cleo\n', 'Cleo,Notes\n').replaceAll(
+      '6.66\n',
+      '6.66,paid on the 3rd\n',
+    ),
+    'a sum below': `${SPRING}Sum,,,1700,,426.66,-393.34,-33.32\n`,
+    'scientific notation': SPRING.replace('1260.00', '1.26E+03'),
     'a repeated header': `${SPRING}${HEADER}\n`,
     'lower case': SPRING.replaceAll('EUR', 'eur').replace('Payment', 'PAYMENT'),
     'dotted dates': redate('$4.$3.$2'),
@@ -67,6 +73,7 @@ test('each row that cannot be read is named by its line', async () => {
     '2026-03-01,Soap,General,3.00,euro,2.00,-1.00,-1.00',
     '2026-03-01,Soap,General,99999999999,EUR,2.00,-1.00,-1.00',
     '2026-03-01,Soap,General,3.00,EUR,2.00,-1',
+    '2026-03-01,Soap,General,3.00,EUR,,-1.00,-1.00',
   ]);
   expect(
     (await preview(ana, file)).problems.map(({ line, message }) => `${line}: ${message}`),
@@ -76,6 +83,7 @@ test('each row that cannot be read is named by its line', async () => {
     '7: “euro” is not a currency code.',
     '8: This row’s amount is too large.',
     '9: This row does not have one amount for each person.',
+    '10: This row does not have one amount for each person.',
   ]);
   await expect(importFile(ana, file)).rejects.toMatchObject({ code: 'import_has_unreadable' });
 });

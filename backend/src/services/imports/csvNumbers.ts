@@ -7,6 +7,7 @@ export type NumberReader = (
 ) => bigint | 'unreadable' | 'ambiguous';
 
 const PLAIN = /^(-?\d{1,15})(?:\.(\d{1,2}))?$/;
+const SCIENTIFIC = /^-?\d(?:[.,]\d{1,20})?e[+-]?\d{1,2}$/i;
 const NEGATIVE = /^[-−–](.*)$|^(.*)[-−–]$|^\((.*)\)$/;
 const BOTH_WAYS = /^[1-9]\d{0,2}([.,])\d{3}$/;
 const WITH_DECIMAL_MARK = {
@@ -18,7 +19,9 @@ type Mark = (typeof MARKS)[number];
 
 /** Drops what a spreadsheet's number format adds: a currency, spaces, apostrophes, the sign. */
 function bare(text: string): { digits: string; negative: boolean } {
-  const signed = text.replace(/[A-Z]{0,2}\p{Sc}|^[A-Z]{3}|[A-Z]{3}$|[\s'’\p{Cf}]/gu, '');
+  const signed = text
+    .normalize('NFKC')
+    .replace(/[A-Z]{0,2}\p{Sc}|^[A-Z]{3}|[A-Z]{3}$|[\s'’\p{Cf}]/gu, '');
   const [, ...forms] = NEGATIVE.exec(signed) ?? [];
   return { digits: forms.join('') || signed.replace(/^\+/, ''), negative: forms.length > 0 };
 }
@@ -62,6 +65,8 @@ export function numberReader(allTexts: () => Iterable<string>): NumberReader {
   return (text, currencyDigits) => {
     const plain = PLAIN.exec(text);
     if (plain) return scaled(plain[1] ?? '', plain[2]);
+    if (SCIENTIFIC.test(text))
+      return BigInt(Math.round(Number(text.replace(',', '.')) * 10 ** FILE_DIGITS));
     const { digits, negative } = bare(text);
     // An accounting format writes zero as a dash.
     if (text === '' || /^[-−–]$/.test(digits)) return 0n;

@@ -58,6 +58,18 @@ function findHeader(text: string): { delimiter: string; index: number } {
   throw new AppError(400, 'import_not_an_export');
 }
 
+/** A last column that holds words is someone's remarks and no person. */
+function withoutRemarks({ names, rows }: Table): Table {
+  const last = FIXED_COLUMNS + names.length - 1;
+  const filled = rows.flatMap(({ cells }) => cells[last] || []);
+  const wordy = filled.filter((cell) => /\p{Ll}{2}|^\p{L}+$/u.test(cell));
+  if (names.length === 1 || wordy.length * 2 <= filled.length) return { names, rows };
+  return withoutRemarks({
+    names: names.slice(0, -1),
+    rows: rows.map(({ line, cells }) => ({ line, cells: cells.slice(0, last) })),
+  });
+}
+
 /** The header's names and the rows below it that hold anything, each with its line in the file. */
 export function readTable(bytes: Buffer): Table {
   const text = decode(bytes).replace(/\r+\n|\r/g, '\n');
@@ -87,5 +99,5 @@ export function readTable(bytes: Buffer): Table {
   const names = header.slice(FIXED_COLUMNS);
   if (names.length > MAX_IMPORT_PEOPLE)
     throw new AppError(400, 'import_too_many_people', { limit: MAX_IMPORT_PEOPLE });
-  return { names, rows };
+  return withoutRemarks({ names, rows });
 }

@@ -8,7 +8,10 @@ export function escapeFormula(text: string): string {
 /** A cell as one line of text, without the apostrophe that `escapeFormula` adds. */
 export function cellText(cell: string): string {
   const text = cell.startsWith("'") && FORMULA.test(cell) ? cell.slice(1) : cell;
-  return text.replace(/\s+/g, ' ').trim().normalize('NFC');
+  return text
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim()
+    .normalize('NFC');
 }
 
 export function shorten(text: string, maxLength: number): string {

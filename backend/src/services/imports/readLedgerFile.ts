@@ -44,6 +44,11 @@ export interface LedgerFile {
   dateQuestion: ImportPreview['dateQuestion'];
 }
 
+/** Such as a footer, or a sum that someone added: it has neither a date nor a currency. */
+function isNote({ cells: [date = '', , , , currency = ''] }: TableRow): boolean {
+  return !/^\d/.test(date) && !isCurrencyCode(currency);
+}
+
 function readRow(
   { line, cells }: TableRow,
   peopleCount: number,
@@ -71,8 +76,9 @@ function readRow(
     numbers.push(value);
   }
   const [cost = 0n, ...amounts] = numbers;
-  // Missing last cells are zeros only if the row adds up without them; otherwise it was cut off.
-  if (cells.length < width && amounts.reduce((sum, amount) => sum + amount) !== 0n)
+  // Empty cells are zeros only if the row adds up without them; otherwise it has lost an amount.
+  const hasGaps = cells.length < width || cells.includes('', FIXED_COLUMNS);
+  if (hasGaps && amounts.reduce((sum, amount) => sum + amount) !== 0n)
     return problem('row_wrong_width');
   while (amounts.length < peopleCount) amounts.push(0n);
   return {
@@ -113,8 +119,7 @@ export async function readLedgerFile(bytes: Buffer, dateOrder?: DateOrder): Prom
 
   for await (const batch of inBatches(rows)) {
     for (const tableRow of batch) {
-      const isNote = tableRow.cells.length <= 3 && !/^\d/.test(tableRow.cells[0] ?? '');
-      if (isNote) continue;
+      if (isNote(tableRow)) continue;
       const row = readRow(tableRow, names.length, days, readNumber);
       if ('code' in row) file.unreadable.push(row);
       else if (tableRow.cells[3]) file.rows.push(row);
