@@ -78,11 +78,13 @@ export function loadOutbox(userId: string): Promise<void> {
 
 /**
  * Stores an item of the current house and shows it; a known `clientId` replaces that item.
+ * Say `edited` for one that may have been sent while it was open in an editor.
  * Rejects if it cannot be stored, and the caller then keeps what was typed.
  */
 export function enqueue<Kind extends OutboxKind>(
   kind: Kind,
   payload: OutboxPayloads[Kind],
+  edited = false,
 ): Promise<void> {
   const { userId, houseId } = useCurrentHouse.getState();
   return inTurn(() => {
@@ -101,7 +103,7 @@ export function enqueue<Kind extends OutboxKind>(
       houseId,
       payload,
       queuedAt,
-      edited: !!earlier,
+      edited: edited || !!earlier,
       status: 'pending',
     });
   });

@@ -45,8 +45,11 @@ export interface LedgerFile {
 }
 
 /** Such as a footer, or a sum that someone added: it has neither a date nor a currency. */
-function isNote({ cells: [date = '', , , , currency = ''] }: TableRow): boolean {
-  return !/^\d/.test(date) && !isCurrencyCode(currency);
+function isNote(
+  { cells: [date = '', , , , currency = ''] }: TableRow,
+  days: Map<string, string>,
+): boolean {
+  return !/^\d/.test(date) && !days.has(date) && !isCurrencyCode(currency);
 }
 
 function readRow(
@@ -119,7 +122,7 @@ export async function readLedgerFile(bytes: Buffer, dateOrder?: DateOrder): Prom
 
   for await (const batch of inBatches(rows)) {
     for (const tableRow of batch) {
-      if (isNote(tableRow)) continue;
+      if (isNote(tableRow, days)) continue;
       const row = readRow(tableRow, names.length, days, readNumber);
       if ('code' in row) file.unreadable.push(row);
       else if (tableRow.cells[3]) file.rows.push(row);
