@@ -67,6 +67,7 @@ test('keeps the order of a burst and pages it 50 at a time', async () => {
   expect(pages.map(({ items }) => items.length)).toEqual([50, 50, 20]);
   expect(pages.flatMap(({ items }) => items.map(({ text }) => text)).reverse()).toEqual(texts);
   expect(third.nextCursor).toBeNull();
+  expect(await ben.call(listMessages, { query: { before: 21 } })).toEqual(third);
   await expect(ben.call(listMessages, { query: { cursor: 'x' } })).rejects.toMatchObject({
     code: 'bad_cursor',
   });

@@ -2,5 +2,6 @@
 import { createApp } from '@evenhouse/mobile/src/App';
 import { registerRootComponent } from 'expo';
 import { localBilling } from '../services/billing';
+import { localPush } from '../services/push';
 
-registerRootComponent(createApp({ billing: localBilling }));
+registerRootComponent(createApp({ billing: localBilling, push: localPush }));

@@ -1,5 +1,6 @@
 import type { IdentityProvider } from '@evenhouse/backend/config/identityProviders';
 import type { Providers } from '@evenhouse/backend/services/providers';
+import { printingPushSender } from '../services/pushSender';
 import { localReceiptCheck } from '../services/receiptCheck';
 import { printingSms } from '../services/sms';
 
@@ -7,6 +8,7 @@ import { printingSms } from '../services/sms';
 export function devProviders(identityProvider: IdentityProvider): Providers {
   return {
     identityProviders: [identityProvider],
+    pushSender: printingPushSender,
     receiptCheck: localReceiptCheck,
     sms: printingSms,
   };

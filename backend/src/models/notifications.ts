@@ -89,7 +89,8 @@ export function findUnreadNotice(db: Db, id: number): Promise<StoredNotice | und
 
 export function countUnread(db: Db, userId: string): Promise<UnreadCount[]> {
   return db.many(
-    `SELECT n.house_id AS "houseId", n.category, count(*), max(n.id) AS "latestId"
+    `SELECT n.house_id AS "houseId", n.category, count(*), max(n.id) AS "latestId",
+       (array_agg(n.subject_id ORDER BY n.id))[1] AS "firstSubjectId"
      FROM notifications n WHERE n.user_id = $1 AND n.read_at IS NULL AND ${STILL_A_MEMBER}
      GROUP BY n.house_id, n.category ORDER BY n.house_id, n.category`,
     [userId],

@@ -40,8 +40,11 @@ function announcements(io: SocketServer): Omit<Realtime, 'close'> {
     houseChanged(houseId, members, resources) {
       house(houseId, members).emit('house:changed', { houseId, resources });
     },
-    messageSent(message, members) {
-      house(message.houseId, members).emit('message:new', message);
+    messageChanged(message, members) {
+      house(message.houseId, members).emit(
+        message.deleted ? 'message:deleted' : 'message:new',
+        message,
+      );
     },
     userChanged(userIds, resources) {
       if (userIds.length > 0) io.to(userIds.map(userRoom)).emit('user:changed', { resources });

@@ -9,7 +9,7 @@ export interface Realtime {
   /** `members` includes former ones, whose sockets must not hear it. */
   houseChanged(houseId: string, members: Member[], resources: Resource[]): void;
   userChanged(userIds: string[], resources: Resource[]): void;
-  messageSent(message: Message, members: Member[]): void;
+  messageChanged(message: Message, members: Member[]): void;
   notify(notices: StoredNotice[]): void;
   importProgress(userId: string, progress: ImportProgress): void;
   memberJoined(houseId: string, userId: string): void;

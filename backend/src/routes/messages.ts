@@ -7,7 +7,8 @@ import { route, type Route } from './route';
 
 export const messagesRouter: Route[] = [
   route(listMessages, async ({ app, houseId, query }) => {
-    const rows = await selectMessages(app.db, houseId, readCursor(query.cursor, z.int32()));
+    const before = readCursor(query.cursor, z.int32()) ?? query.before;
+    const rows = await selectMessages(app.db, houseId, before);
     return toPage(rows, ({ seq }) => seq);
   }),
 

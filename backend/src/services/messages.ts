@@ -27,7 +27,7 @@ export async function addMessage(
 
   const photoId = await resolvePhoto(tx, photoUrl);
   const message = await insertMessage(tx.db, { ...identity, text, photoId, sentAt: tx.now });
-  tx.afterCommit(() => tx.app.realtime.messageSent(message, tx.members));
+  tx.afterCommit(() => tx.app.realtime.messageChanged(message, tx.members));
   tx.notify({
     kind: text ? 'message' : 'message_photo',
     category: 'chat',
@@ -47,6 +47,8 @@ export async function removeMessage(tx: HouseTx, id: string): Promise<Message> {
 
   const everyone = tx.members.map(({ userId }) => userId);
   await deleteByCause(tx.db, tx.house.id, everyone, noticeKey(message));
+  const blanked = await blankMessage(tx.db, id);
+  tx.afterCommit(() => tx.app.realtime.messageChanged(blanked, tx.members));
   tx.changed('messages', 'notifications');
-  return blankMessage(tx.db, id);
+  return blanked;
 }

@@ -39,7 +39,10 @@ export const listMessages = defineEndpoint({
   summary: 'List chat messages, newest first',
   access: 'member',
   resource: 'messages',
-  query: pageQuery,
+  query: pageQuery.extend({
+    /** In place of a cursor: the page below this `seq`, which is how a reader fills a gap. */
+    before: z.coerce.number().pipe(z.int32().min(1)).optional(),
+  }),
   response: pageOf(messageSchema),
 });
 

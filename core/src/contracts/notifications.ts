@@ -36,6 +36,8 @@ const unreadCountSchema = z.object({
   category: noticeCategorySchema,
   count: z.int(),
   latestId: z.int(),
+  /** The subject of the oldest: in chat, where the new messages start. */
+  firstSubjectId: idField.nullable(),
 });
 export type UnreadCount = z.infer<typeof unreadCountSchema>;
 

@@ -41,6 +41,7 @@ export interface ServerEvents {
   'house:changed': (event: { houseId: string; resources: Resource[] }) => void;
   'user:changed': (event: { resources: Resource[] }) => void;
   'message:new': (message: Message) => void;
+  'message:deleted': (message: Message) => void;
   'message:typing': (event: { houseId: string; userId: string }) => void;
   'import:progress': (progress: ImportProgress) => void;
   'notification:new': (notification: AppNotification) => void;

@@ -54,6 +54,11 @@ export function showNotice(notice: DeviceNotice): Promise<void> {
   });
 }
 
+/** Counts a notice as shown, because the user is looking at its subject. */
+export function skipNotice({ key }: DeviceNotice): Promise<void> {
+  return inTurn(async (_device, times) => void times.set(key, Date.now()));
+}
+
 /** Replaces the device's schedule with the soonest of these. */
 export function scheduleNotices(notices: TimedNotice[]): Promise<void> {
   return inTurn(async (device, times) => {

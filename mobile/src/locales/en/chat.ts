@@ -1,1 +1,27 @@
-export const chat = {};
+export const chat = {
+  messages: 'Messages',
+  emptyTitle: 'Say hello',
+  emptyMessage: 'Everyone in the house sees what you write here.',
+  composer: 'Message',
+  send: 'Send',
+  tooLong: {
+    one: 'This is %{count} character too long.',
+    other: 'This is %{count} characters too long.',
+  },
+  newMessages: 'New messages',
+  toLatest: 'Go to the latest message',
+  beginning: 'This is where the chat begins.',
+  olderOffline: 'Earlier messages need a connection.',
+  loadOlder: 'Load earlier messages',
+  typing: '%{name} is typing…',
+  severalTyping: 'Several people are typing…',
+  spokenMessage: '%{name}, %{time}: %{text}',
+  photoFrom: 'Photo from %{name}',
+  optionsFor: 'Options for the message from %{name} at %{time}',
+  copy: 'Copy text',
+  delete: 'Delete message',
+  deleteTitle: 'Delete this message?',
+  deleteWarning: 'It goes for everyone in the house. This cannot be undone.',
+  deleteConfirm: 'Delete for everyone',
+  deleted: 'Message deleted',
+};

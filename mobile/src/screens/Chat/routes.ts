@@ -4,4 +4,10 @@ export type ChatParams = {
   Chat: undefined;
 };
 
-export const chatRoutes: Routes<ChatParams> = {};
+export const chatRoutes: Routes<ChatParams> = {
+  Chat: {
+    path: 'chat',
+    needs: 'house',
+    load: async () => (await import('./ChatScreen')).ChatScreen,
+  },
+};

@@ -4,4 +4,10 @@ export type InboxParams = {
   Inbox: undefined;
 };
 
-export const inboxRoutes: Routes<InboxParams> = {};
+export const inboxRoutes: Routes<InboxParams> = {
+  Inbox: {
+    path: 'inbox',
+    needs: 'user',
+    load: async () => (await import('./InboxScreen')).InboxScreen,
+  },
+};
