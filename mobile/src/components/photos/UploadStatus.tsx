@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { PhotoUpload } from '../../hooks/usePhotoUpload';
 import { t } from '../../locales';
+import { Label } from '../ui/Label';
 import { Notice } from '../ui/Notice';
 import { ProgressBar } from '../ui/ProgressBar';
 
