@@ -1,10 +1,25 @@
 import { randomUUID } from 'node:crypto';
 import { deleteAbsence, listAbsences } from '@evenhouse/core/contracts/absences';
-import { handOverChore, undoCompletion, type Chore } from '@evenhouse/core/contracts/chores';
+import {
+  deleteChore,
+  handOverChore,
+  undoCompletion,
+  type Chore,
+} from '@evenhouse/core/contracts/chores';
 import { joinHouse } from '@evenhouse/core/contracts/houses';
-import { leaveHouse, removeMember } from '@evenhouse/core/contracts/members';
+import { createPersonalInvite } from '@evenhouse/core/contracts/invites';
+import { addMember, leaveHouse, removeMember } from '@evenhouse/core/contracts/members';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
-import { addChore, choreSeenBy, goAway, noticesOf, tapDone } from './support/schedules';
+import {
+  addBill,
+  addChore,
+  choreSeenBy,
+  goAway,
+  noticesOf,
+  pay,
+  tapDone,
+  unpaidBills,
+} from './support/schedules';
 import { startTestServer, type TestHouse, type TestServer, type TestUser } from './support/server';
 
 let server: TestServer;
@@ -63,6 +78,40 @@ describe('moving in and out', () => {
     await d.call(joinHouse, { body: { code: house.inviteCode } });
     expect((await choreSeenBy(a, full)).rotation).toEqual([a.id, c.id, b.id, d.id]);
     expect(await choreSeenBy(a, partial)).toEqual(partial);
+  });
+});
+
+describe('claiming a name-only place', () => {
+  it.each([
+    ['as a newcomer', () => server.newUser('Dev'), 1],
+    ['as a member, which merges two places', async () => c, 3],
+  ])('keeps its turn, away dates and bill shares %s', async (_how, findClaimant, weight) => {
+    const { userId } = await a.call(addMember, {
+      body: { clientId: randomUUID(), displayName: 'Dev' },
+    });
+    const chore = await addChore([a], { rotation: [userId, a.id, c.id] });
+    await tapDone(a, await addChore([a], { rotation: [userId] })).then(({ id }) =>
+      a.call(deleteChore, { params: { id } }),
+    );
+    await goAway(a, '2027-05-01', '2027-05-09', { userId });
+    const shares = [
+      { userId, weight: 1 },
+      { userId: c.id, weight: 2 },
+    ];
+    await pay(a, (await addBill(a, { ownSplit: { splitMode: 'shares', shares } })).id, {
+      paidBy: userId,
+    });
+
+    const { code } = await a.call(createPersonalInvite, { params: { userId } });
+    const claimant = await findClaimant();
+    await claimant.call(joinHouse, { body: { code } });
+    expect(await choreSeenBy(a, chore)).toMatchObject({
+      assigneeId: claimant.id,
+      rotation: [...new Set([claimant.id, a.id, c.id])],
+    });
+    expect((await a.call(listAbsences)).items).toMatchObject([{ userId: claimant.id }]);
+    const { ownSplit } = await pay(a, (await unpaidBills(a))[0].id);
+    expect(ownSplit?.shares.find((share) => share.userId === claimant.id)?.weight).toBe(weight);
   });
 });
 

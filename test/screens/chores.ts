@@ -1,0 +1,33 @@
+import type { Page } from '@playwright/test';
+import type { TourScreen } from '../support/tour';
+
+const tap = (name: string | RegExp) => (page: Page) => page.getByRole('button', { name }).click();
+
+export const screens: TourScreen[] = [
+  { name: 'wheel', as: 'maya', path: '/chores', shows: 'Take out the bins' },
+  {
+    name: 'overdue',
+    as: 'jonas',
+    path: '/chores',
+    reach: tap(/^Clean the bathroom/),
+    shows: 'Catch up',
+  },
+  {
+    name: 'hand over',
+    as: 'maya',
+    path: '/chores',
+    reach: tap('Hand over'),
+    shows: 'Hand over this turn',
+  },
+  {
+    name: 'detail',
+    as: 'maya',
+    path: '/chores',
+    reach: tap('Turns and history'),
+    shows: 'Coming turns',
+  },
+  { name: 'new', as: 'maya', path: '/chores/edit', shows: 'Rotation order' },
+  { name: 'edit', as: 'maya', path: '/chores', reach: tap('Edit chore'), shows: 'Rotation order' },
+  { name: 'history', as: 'jonas', path: '/chores/history', shows: /Done by/ },
+  { name: 'away', as: 'maya', path: '/chores/away', shows: /Priya/ },
+];
