@@ -1,7 +1,6 @@
 import { getMe } from '@evenhouse/core/contracts/me';
 import type { Browser, BrowserContext, BrowserContextOptions } from '@playwright/test';
 import type { TestUser } from '../../backend/test/support/server';
-import { houseKey, SESSION_KEY } from '../../mobile/src/stores/storageKeys';
 import { PHONE } from './chromium';
 
 export interface PhoneOptions extends BrowserContextOptions {
@@ -12,8 +11,8 @@ export interface PhoneOptions extends BrowserContextOptions {
 /** What the app would have stored had this user signed in and chosen this house. */
 async function storedSession(user: TestUser, houseId = ''): Promise<Record<string, string>> {
   return {
-    [SESSION_KEY]: JSON.stringify({ token: user.token, user: await user.call(getMe) }),
-    [houseKey(user.id)]: houseId,
+    'evenhouse.session': JSON.stringify({ token: user.token, user: await user.call(getMe) }),
+    [`evenhouse.house.${user.id}`]: houseId,
   };
 }
 
