@@ -6,6 +6,7 @@ export type Claim = [houseId: string, placeId: string, userId: string];
 // Expenses, chores and bills have rules of their own for two places in one row.
 const PLAIN_REFERENCES = {
   settlements: ['from_user_id', 'to_user_id'],
+  todos: ['assignee_id'],
   import_columns: ['user_id'],
 };
 

@@ -8,6 +8,7 @@ import { deactivateMembership, netOf, saveRole } from '../models/memberships';
 import { announceDeparture, closeHouse } from './houses';
 import { renewHouseCode } from './inviteCodes';
 import { dropFromRotations } from './rotations';
+import { unassignTodos } from './todos';
 import type { HouseTx } from './writeHouse';
 
 export function activeMember(tx: HouseTx, userId: string): Member {
@@ -39,6 +40,7 @@ export async function endMembership(
   await deactivateMembership(tx.db, { houseId, userId }, status, tx.now);
   await deletePersonalInvite(tx.db, { houseId, userId });
   await dropFromRotations(tx, userId);
+  await unassignTodos(tx, userId);
   membersChanged(tx);
   announceDeparture(tx, userId);
 }

@@ -1,13 +1,18 @@
 import type { Resource } from '@evenhouse/core/contracts/endpoint';
 import { createExpense, updateExpense, type NewExpense } from '@evenhouse/core/contracts/expenses';
 import type { SendMessage } from '@evenhouse/core/contracts/messages';
+import { tickTodo, type NewTodo, type TodoTick } from '@evenhouse/core/contracts/todos';
 import { changedFields } from '@evenhouse/core/expenses/changes';
 import { callApi } from '../api/client';
 import { sendOverSocket } from '../api/socket';
+import { sendQueuedTodo } from '../api/todosApi';
 
 /** Each has a `clientId`, by which the server ignores a repeat. */
 export interface OutboxPayloads {
   expense: NewExpense;
+  todo: NewTodo;
+  /** `text` names the to-do if the tick is refused after it has gone. */
+  todoTick: TodoTick & { todoId: string; text: string };
   message: Omit<SendMessage, 'houseId'>;
 }
 
@@ -31,6 +36,12 @@ export const SENDERS: { [Kind in OutboxKind]: Sender<OutboxPayloads[Kind]> } = {
         body: { ...payload, version: saved.version },
       });
     },
+  },
+  todo: { resources: ['todos'], send: sendQueuedTodo },
+  todoTick: {
+    resources: ['todos'],
+    send: ({ houseId, payload: { todoId, clientId, status } }) =>
+      callApi(tickTodo, { params: { houseId, id: todoId }, body: { clientId, status } }),
   },
   message: {
     resources: ['messages'],

@@ -1,1 +1,20 @@
-export const todos = {};
+export const todos = {
+  quickAdd: 'Add a to-do',
+  addWithDetails: 'Add with a person or a date',
+  open: 'Open',
+  completed: 'Completed',
+  emptyTitle: 'Nothing to do',
+  emptyMessage: 'Out of soap? A bulb to change? Add it above, and anyone can check it off.',
+  forYou: 'For you',
+  forName: 'For %{name}',
+  doneByYou: 'Done by you, %{ago}',
+  doneByName: 'Done by %{name}, %{ago}',
+  newTitle: 'New to-do',
+  editTitle: 'Edit to-do',
+  text: 'What needs doing',
+  assignee: 'Who',
+  anyone: 'Anyone',
+  dueDate: 'Due date',
+  delete: 'Delete to-do',
+  deleted: 'To-do deleted',
+};

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { EmailRemindersRow } from '../../components/reminders/EmailRemindersRow';
+import { NotificationSettings } from '../../components/notifications/NotificationSettings';
 import { AccountGroup } from '../../components/settings/AccountGroup';
 import { AppearanceGroup } from '../../components/settings/AppearanceGroup';
 import { ProfileCard } from '../../components/settings/ProfileCard';
@@ -19,6 +20,7 @@ export function SettingsScreen(): ReactElement | null {
     <Screen title={t('settings.title')}>
       <ProfileCard user={user} />
       <AccountGroup user={user} />
+      <NotificationSettings />
       <Group>
         <EmailRemindersRow />
       </Group>

@@ -4,4 +4,10 @@ export type TodosParams = {
   Todos: undefined;
 };
 
-export const todosRoutes: Routes<TodosParams> = {};
+export const todosRoutes: Routes<TodosParams> = {
+  Todos: {
+    path: 'todos',
+    needs: 'house',
+    load: async () => (await import('./TodosScreen')).TodosScreen,
+  },
+};
