@@ -38,10 +38,10 @@ function edit(
   });
 }
 
-function remove(admin: TestUser, member: TestUser) {
-  return admin.send(
-    { method: 'delete', path: '/houses/:houseId/members/:userId' },
-    { params: { userId: member.id } },
+function moveOut(member: TestUser) {
+  return server.app.db.run(
+    `UPDATE memberships SET status = 'removed', ended_at = $2 WHERE user_id = $1`,
+    [member.id, server.clock.now()],
   );
 }
 
@@ -127,7 +127,7 @@ describe('adding an expense', () => {
     expect(await netsSeenBy(ana)).toEqual([1000, -1000, 0]);
 
     await ana.call(deleteExpense, { params: { id: first.id } });
-    await remove(ana, ben);
+    await moveOut(ben);
     expect(await ana.call(createExpense, { body })).toMatchObject({ id: first.id, deleted: true });
     expect(await netsSeenBy(ana)).toEqual([0, 0, 0]);
   });
@@ -266,7 +266,7 @@ describe('former members', () => {
   async function afterCleoWent() {
     const [ana, ben, cleo] = await threeHousemates();
     const expense = await spend(ana, [ana, ben, cleo], { amountMinor: 900 });
-    await remove(ana, cleo);
+    await moveOut(cleo);
     return { ana, ben, cleo, expense, params: { id: expense.id } };
   }
 

@@ -69,7 +69,7 @@ export const splitInputSchema = z.object({
 });
 export type SplitInput = z.infer<typeof splitInputSchema>;
 
-const expenseInputSchema = splitInputSchema.extend({
+export const expenseInputSchema = splitInputSchema.extend({
   title: expenseTitleField,
   amountMinor: amountField,
   payerId: idField,

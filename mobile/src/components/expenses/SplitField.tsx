@@ -27,15 +27,27 @@ interface SplitFieldProps {
 }
 
 /** Sums a split up in a line and opens the sheet that changes it. Read it with `resolveSplit`. */
-export function SplitField({ value, onChange, error, amountText, people }: SplitFieldProps): ReactElement {
-  const { house: { currency }, me, money } = useHouse();
+export function SplitField({
+  value,
+  onChange,
+  error,
+  amountText,
+  people,
+}: SplitFieldProps): ReactElement {
+  const {
+    house: { currency },
+    me,
+    money,
+  } = useHouse();
   const [open, setOpen] = useState<SheetModule | null>(null);
 
   const amount = parseAmount(amountText, { currency, locale: currentLocale() });
   const context = { amountMinor: amount.ok ? amount.minor : 0, currency, people };
   const { input, shares, problem } = resolveSplit(value, context);
   const mine = shares.find((share) => share.userId === me.userId);
-  const outcome = mine ? t('expenses.split.yourShare', { amount: money(mine.shareMinor) }) : t('expenses.split.notYours');
+  const outcome = mine
+    ? t('expenses.split.yourShare', { amount: money(mine.shareMinor) })
+    : t('expenses.split.notYours');
 
   return (
     <>
@@ -44,10 +56,17 @@ export function SplitField({ value, onChange, error, amountText, people }: Split
         text={t(`expenses.split.summaries.${value.mode}`, { count: input.shares.length })}
         leading={<Icon name="people-outline" size={18} tone="brand" />}
         hint={outcome}
-        error={problem ?? error}
+        error={error ?? problem}
         onPress={() => loadSheet().then(setOpen, toastError)}
       />
-      {open && <open.SplitSheet draft={value} context={context} onChange={onChange} onClose={() => setOpen(null)} />}
+      {open && (
+        <open.SplitSheet
+          draft={value}
+          context={context}
+          onChange={onChange}
+          onClose={() => setOpen(null)}
+        />
+      )}
     </>
   );
 }

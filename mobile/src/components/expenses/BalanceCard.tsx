@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useHouse } from '../../hooks/useHouse';
+import { t } from '../../locales';
+import { useAppNavigation } from '../../navigation';
+import { space } from '../../theme';
+import { Button } from '../ui/Button';
+import { Group } from '../ui/Group';
+import { Label } from '../ui/Label';
+import { Figure } from './Figure';
+
+function standingOf(netMinor: number | undefined): 'unknown' | 'even' | 'owed' | 'owing' {
+  if (netMinor === undefined) return 'unknown';
+  if (netMinor === 0) return 'even';
+  return netMinor > 0 ? 'owed' : 'owing';
+}
+
+const TONES = { unknown: 'muted', even: undefined, owed: 'brand', owing: 'danger' } as const;
+
+/** `netMinor` is undefined until the balances have loaded. */
+export function BalanceCard({ netMinor }: { netMinor: number | undefined }): ReactElement {
+  const { me, money } = useHouse();
+  const navigation = useAppNavigation();
+  const standing = standingOf(netMinor);
+  const figure = netMinor === undefined ? '–' : money(Math.abs(netMinor));
+  const link = { compact: true, variant: 'plain', style: styles.link } as const;
+  return (
+    <Group>
+      <View style={styles.summary}>
+        <View accessible testID="my-balance" style={styles.figure}>
+          <Label variant="smallStrong" tone="muted">
+            {t(`expenses.balance.${standing}`)}
+          </Label>
+          <Figure text={figure} tone={TONES[standing]} />
+        </View>
+        <Button
+          compact
+          variant={netMinor ? 'filled' : 'tinted'}
+          label={t('expenses.balance.settleUp')}
+          onPress={() => navigation.navigate('Balances')}
+        />
+      </View>
+      <View style={styles.links}>
+        <Button
+          {...link}
+          icon="help-circle-outline"
+          label={t('expenses.balance.why')}
+          spokenLabel={t('expenses.balance.whySpoken')}
+          onPress={() => navigation.navigate('Statement', { userId: me.userId })}
+        />
+        <Button
+          {...link}
+          icon="time-outline"
+          label={t('expenses.balance.history')}
+          onPress={() => navigation.navigate('History')}
+        />
+        <Button
+          {...link}
+          icon="stats-chart-outline"
+          label={t('expenses.balance.stats')}
+          onPress={() => navigation.navigate('Stats')}
+        />
+      </View>
+    </Group>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+    paddingBottom: space.sm,
+  },
+  figure: { maxWidth: '100%' },
+  links: { flexDirection: 'row', flexWrap: 'wrap' },
+  link: { flexGrow: 1, outlineOffset: -2 },
+});

@@ -1,0 +1,116 @@
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { useHouse } from '../../hooks/useHouse';
+import { t } from '../../locales';
+import { space } from '../../theme';
+import { PhotoField } from '../photos/PhotoField';
+import { AmountField } from '../ui/AmountField';
+import { Button } from '../ui/Button';
+import { DateField } from '../ui/DateField';
+import { Group } from '../ui/Group';
+import { MemberPicker } from '../ui/MemberPicker';
+import { Notice } from '../ui/Notice';
+import { OptionPicker } from '../ui/OptionPicker';
+import { Screen } from '../ui/Screen';
+import { TextField } from '../ui/TextField';
+import { ToggleRow } from '../ui/ToggleRow';
+import { categoryOptions, REFUND_LOOK } from './categories';
+import { SplitField } from './SplitField';
+import { TitleSuggestions } from './TitleSuggestions';
+import type { ExpenseFormState } from './useExpenseForm';
+
+interface ExpenseFormProps {
+  form: ExpenseFormState;
+  /** A new expense opens with the amount focused, and offers titles. */
+  isNew: boolean;
+  /** Above the fields. */
+  notice?: ReactNode;
+}
+
+export function ExpenseForm({ form, isNew, notice }: ExpenseFormProps): ReactElement {
+  const { house } = useHouse();
+  const titleInput = useRef<TextInput>(null);
+  const [uploading, setUploading] = useState(false);
+  const { values, people } = form;
+
+  const footer = (
+    <>
+      <Notice message={form.error} />
+      <Button
+        label={t('common.save')}
+        loading={form.submitting}
+        disabled={uploading}
+        onPress={form.submit}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t(isNew ? 'expenses.editor.newTitle' : 'expenses.editor.editTitle')}
+      eyebrow={house.name}
+      footer={footer}
+    >
+      {notice}
+      <Group form>
+        <AmountField
+          large
+          label={t('expenses.fields.amount')}
+          currency={house.currency}
+          autoFocus={isNew}
+          selectTextOnFocus
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => titleInput.current?.focus()}
+          {...form.field('amountMinor')}
+          // Naming the split too clears its error, which was about the old amount.
+          onChange={(amountMinor) => form.set({ amountMinor, shares: values.shares })}
+        />
+        <TextField
+          ref={titleInput}
+          label={t('expenses.fields.title')}
+          placeholder={t('expenses.editor.titlePlaceholder')}
+          autoComplete="off"
+          enterKeyHint="done"
+          {...form.field('title')}
+        />
+        {isNew && <TitleSuggestions typed={values.title} onPick={form.set} />}
+      </Group>
+      <Group form>
+        <View style={styles.pair}>
+          <MemberPicker
+            label={t(values.refund ? 'expenses.fields.receiver' : 'expenses.fields.payer')}
+            members={people}
+            style={styles.half}
+            {...form.field('payerId')}
+          />
+          <DateField
+            label={t('expenses.fields.date')}
+            style={styles.half}
+            {...form.field('date')}
+          />
+        </View>
+        <SplitField amountText={values.amountMinor} people={people} {...form.field('shares')} />
+        <OptionPicker
+          label={t('expenses.fields.category')}
+          options={categoryOptions()}
+          {...form.field('category')}
+        />
+      </Group>
+      <Group>
+        <ToggleRow
+          {...REFUND_LOOK}
+          title={t('expenses.fields.refund')}
+          subtitle={t('expenses.editor.refundHint')}
+          {...form.field('refund')}
+        />
+      </Group>
+      <PhotoField onBusyChange={setUploading} {...form.field('photoUrl')} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md, columnGap: space.sm },
+  half: { flexGrow: 1, flexShrink: 1, flexBasis: 146 },
+});

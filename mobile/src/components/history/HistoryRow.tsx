@@ -1,0 +1,50 @@
+import type { HistoryEntry } from '@evenhouse/core/contracts/history';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space, type Tone } from '../../theme';
+import type { IconName } from '../ui/Icon';
+import { Label } from '../ui/Label';
+import { Row, type RowProps } from '../ui/Row';
+import { useDescribeChanges } from './useDescribeChanges';
+
+const ACTION_LOOKS: Record<HistoryEntry['action'], { icon: IconName; tone: Tone }> = {
+  added: { icon: 'add', tone: 'brand' },
+  changed: { icon: 'pencil-outline', tone: 'warning' },
+  deleted: { icon: 'trash-outline', tone: 'danger' },
+  restored: { icon: 'refresh', tone: 'info' },
+};
+
+interface HistoryRowProps extends Pick<
+  RowProps,
+  'title' | 'subtitle' | 'value' | 'valueCaption' | 'struck' | 'onPress'
+> {
+  entry: HistoryEntry;
+  /** A button under the row. */
+  button?: ReactNode;
+}
+
+/** A row with its action's icon and, for an edit, the old and new values under it. */
+export function HistoryRow({ entry, button, ...row }: HistoryRowProps): ReactElement {
+  const describeChanges = useDescribeChanges();
+  const changes =
+    entry.subject === 'expense' && entry.previous
+      ? describeChanges(entry.previous, entry.values)
+      : [];
+  return (
+    <View>
+      <Row {...ACTION_LOOKS[entry.action]} {...row} trailing={null} />
+      {changes.length > 0 && (
+        <Label variant="small" numeric style={styles.below}>
+          {changes.join('\n')}
+        </Label>
+      )}
+      {button ? <View style={[styles.below, styles.button]}>{button}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // In line with the row's text, past its padding and its tile.
+  below: { paddingLeft: space.lg + 40 + space.md, paddingRight: space.lg, paddingBottom: space.md },
+  button: { alignItems: 'flex-start', marginTop: -space.sm, paddingBottom: space.sm },
+});
