@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useHouse } from '../../hooks/useHouse';
+import { useBadges } from '../../hooks/useBadges';
 import { t } from '../../locales';
 import { useAppNavigation } from '../../navigation';
 import { useStyles, type Theme } from '../../theme';
+import { HouseSwitcher } from '../houses/HouseSwitcher';
 import { IconButton } from '../ui/IconButton';
 import { Label } from '../ui/Label';
 
@@ -23,20 +24,19 @@ export interface HomeHeaderProps {
 export function HomeHeader({ title, action }: HomeHeaderProps): ReactElement {
   const styles = useStyles(createStyles);
   const navigation = useAppNavigation();
-  const { house } = useHouse();
+  const badges = useBadges();
   return (
     <View style={styles.header}>
       <View style={[styles.line, styles.links]}>
         <View style={styles.switcher}>
-          <Label variant="overline" tone="brand" numberOfLines={1}>
-            {house.name}
-          </Label>
+          <HouseSwitcher />
         </View>
         {LINKS.map(({ name, icon }) => (
           <IconButton
             key={name}
             icon={icon}
             tone="brand"
+            badge={name === 'Inbox' ? badges.inbox : 0}
             label={t(`common.links.${name}`)}
             onPress={() => navigation.navigate(name)}
           />

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { NoticeEffects } from '../notifications/NoticeEffects';
 import { RenewalCheck } from '../premium/RenewalCheck';
 import { ReminderEffects } from '../reminders/ReminderEffects';
 
@@ -6,6 +7,7 @@ import { ReminderEffects } from '../reminders/ReminderEffects';
 export function SignedInEffects(): ReactElement {
   return (
     <>
+      <NoticeEffects />
       <ReminderEffects />
       <RenewalCheck />
     </>
