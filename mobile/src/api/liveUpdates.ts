@@ -6,6 +6,7 @@ import { setReachable, useConnection } from '../stores/connection';
 import { useCurrentHouse } from '../stores/currentHouse';
 import { useSession } from '../stores/session';
 import { callApi } from './client';
+import { followMessages } from './messagesApi';
 import { houseOf, queryClient, queryKeyOf, refetchResources } from './queryClient';
 import { connectSocket, onSocketEvent, reconnectSocket } from './socket';
 
@@ -33,6 +34,7 @@ export function startLiveUpdates(token: string): () => void {
   setReachable(onlineManager.isOnline());
   const stops = [
     connectSocket(token),
+    followMessages(),
     onSocketEvent('connect', () => refetchResources()),
     onSocketEvent('house:changed', ({ houseId, resources }) =>
       refetchResources(resources, houseId),
