@@ -12,8 +12,10 @@ import {
 import type { BodyInput } from '@evenhouse/core/contracts/endpoint';
 import { finishSocial, listProviders, type Provider } from '@evenhouse/core/contracts/socialSignIn';
 import { useApiQuery } from '../hooks/useApiQuery';
+import { currentLanguage } from '../locales';
 import { useSession } from '../stores/session';
 import { callApi } from './client';
+import { saveProfile } from './meApi';
 
 /** A request that waits for the code that was mailed to this address. */
 export interface SentCode {
@@ -23,6 +25,9 @@ export interface SentCode {
 
 async function enter(session: Session): Promise<void> {
   await useSession.getState().signIn(session);
+  // Mail and push follow the account's language. Failing to set it must not undo the sign-in.
+  const language = currentLanguage();
+  if (language !== session.user.language) saveProfile({ language }).catch(() => undefined);
 }
 
 export async function sendSignUpCode(body: BodyInput<typeof signUp>): Promise<SentCode> {

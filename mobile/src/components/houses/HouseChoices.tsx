@@ -2,9 +2,11 @@ import type { ListedHouse } from '@evenhouse/core/contracts/houses';
 import { formatMoney } from '@evenhouse/core/money/formatMoney';
 import type { ReactElement } from 'react';
 import { useHouses } from '../../api/housesApi';
+import { useBadges } from '../../hooks/useBadges';
 import { currentLocale, t } from '../../locales';
 import { useAppNavigation } from '../../navigation';
 import { useCurrentHouse } from '../../stores/currentHouse';
+import { Badge } from '../ui/Badge';
 import { CheckMark } from '../ui/Checkbox';
 import { Group } from '../ui/Group';
 import { Loaded } from '../ui/Loaded';
@@ -25,6 +27,7 @@ export function HouseChoices({ onChosen }: { onChosen?: () => void }): ReactElem
   const navigation = useAppNavigation();
   const openHouse = useOpenHouse();
   const currentId = useCurrentHouse((current) => current.houseId);
+  const { ofHouse } = useBadges();
   const choice = (go: () => void) => (): void => {
     onChosen?.();
     go();
@@ -39,7 +42,11 @@ export function HouseChoices({ onChosen }: { onChosen?: () => void }): ReactElem
       trailing={house.id === currentId ? <CheckMark checked /> : undefined}
       onPress={choice(() => openHouse(house))}
       {...balanceIn(house)}
-    />
+    >
+      {ofHouse(house.id) > 0 && (
+        <Badge tone="info" label={t('houses.picker.unread', { count: ofHouse(house.id) })} />
+      )}
+    </Row>
   );
 
   return (

@@ -4,6 +4,7 @@ export const houses = {
     title: 'Your houses',
     greeting: 'Hello, %{name}',
     switch: '%{house}, switch house',
+    unread: { one: '%{count} new', other: '%{count} new' },
     youOwe: 'you owe',
     youAreOwed: 'you are owed',
     create: 'Create house',
