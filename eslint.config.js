@@ -15,10 +15,15 @@ const notFrom = (...workspaces) => {
 
 const notInHermes = 'Hermes, the phones’ JavaScript engine, lacks this.';
 
-const bySubpath = ['date-fns', 'date-fns/locale', '@expo/vector-icons'].map((name) => ({
+const tooLargeWhole = Object.entries({
+  'date-fns': 'a subpath',
+  'date-fns/locale': 'a subpath',
+  '@expo/vector-icons': 'a subpath',
+  zod: '@evenhouse/core/zod',
+}).map(([name, instead]) => ({
   name,
   allowTypeImports: true,
-  message: 'Import by subpath: the bundler would take the whole package.',
+  message: `Import ${instead}: the bundler would take the whole package.`,
 }));
 
 export default defineConfig(
@@ -100,11 +105,12 @@ export default defineConfig(
   },
   {
     files: ['core/src/**'],
+    ignores: ['core/src/zod.ts'],
     rules: {
       'no-restricted-imports': [
         'error',
         {
-          paths: bySubpath,
+          paths: tooLargeWhole,
           patterns: [
             notFrom('backend', 'mobile', 'dev'),
             { regex: '^(node:|react|expo)', message: 'core is pure: no I/O and no React.' },
@@ -125,7 +131,7 @@ export default defineConfig(
       'react-hooks/exhaustive-deps': 'error',
       'no-restricted-imports': [
         'error',
-        { paths: bySubpath, patterns: [notFrom('backend', 'dev')] },
+        { paths: tooLargeWhole, patterns: [notFrom('backend', 'dev')] },
       ],
     },
   },

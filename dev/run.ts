@@ -5,7 +5,7 @@ import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 import concurrently from 'concurrently';
 import { renderUnicodeCompact } from 'uqr';
-import { copyPublicFolderToDev, EXPO_ENV } from '../scripts/expo';
+import { EXPO_ENV, prepareForExpo } from '../scripts/expo';
 import { fromRoot } from '../scripts/paths';
 import { waitForHttp } from '../scripts/waitForHttp';
 import { LOOPBACK, ports } from './addresses';
@@ -64,7 +64,7 @@ async function run(): Promise<void> {
   const databaseUrl = await prepareDevDatabase(options);
   const host = options.wifi ? wifiAddress() : 'localhost';
   const apiUrl = `http://${host}:${ports.api}`;
-  copyPublicFolderToDev();
+  prepareForExpo();
 
   const { result } = concurrently(
     [

@@ -2,13 +2,12 @@ import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
-import { copyPublicFolderToDev, expoExport, type ExpoProject } from './expo';
+import { expoExport, type ExpoProject } from './expo';
 import { makeInstallable } from './installable';
 import { fromRoot } from './paths';
 
 /** Exports a project's web app into its `dist/`. */
 export async function buildWebApp(project: ExpoProject): Promise<void> {
-  if (project === 'dev') copyPublicFolderToDev();
   expoExport(project, '--platform web');
   await makeInstallable(fromRoot(`${project}/dist`));
 }

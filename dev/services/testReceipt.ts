@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '@evenhouse/core/zod';
 
 /** What the test store hands out, as JSON, and the test receipt check believes. */
 export const testReceiptSchema = z.object({

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '@evenhouse/core/zod';
 import { defineEndpoint } from './endpoint';
 import { idField } from './fields';
 

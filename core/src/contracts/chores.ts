@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '@evenhouse/core/zod';
 import { FREQUENCIES } from '../chores/schedule';
 import { defineEndpoint } from './endpoint';
 import {

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '@evenhouse/core/zod';
 import { contentItemSchema, contentTypeField, linkField } from './content';
 import { defineEndpoint } from './endpoint';
 import {

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '@evenhouse/core/zod';
 import { MAX_AMOUNT_MINOR, MAX_WEIGHT } from '../money/limits';
 import { SPLIT_MODES } from '../money/split';
 import { defineEndpoint } from './endpoint';

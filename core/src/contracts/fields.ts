@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '@evenhouse/core/zod';
 import { MAX_AMOUNT_MINOR } from '../money/limits';
 
 export const PAGE_SIZE = 50;
@@ -19,7 +19,10 @@ export function textField(min: number, max: number): z.ZodString {
 /** Text that may be left out, null or blank, which all mean "none". */
 export function optionalTextField(
   max: number,
-): z.ZodPipe<z.ZodOptional<z.ZodNullable<z.ZodString>>, z.ZodTransform<string | null, string | null | undefined>> {
+): z.ZodPipe<
+  z.ZodOptional<z.ZodNullable<z.ZodString>>,
+  z.ZodTransform<string | null, string | null | undefined>
+> {
   return textField(0, max)
     .nullish()
     .transform((text) => text || null);

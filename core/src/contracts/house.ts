@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '@evenhouse/core/zod';
 import { idField, instantField, versionField } from './fields';
 
 export const houseSchema = z.object({

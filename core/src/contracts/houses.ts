@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '@evenhouse/core/zod';
 import { isCurrency } from '../money/currencies';
 import { defineEndpoint } from './endpoint';
 import { idField, okSchema, optionalTextField, pageOf, textField, versionField } from './fields';

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '@evenhouse/core/zod';
 import { idField, instantField } from './fields';
 
 export const MAX_ACTIVE_MEMBERS = 12;

@@ -1,5 +1,5 @@
 import { isValidIBAN } from 'ibantools';
-import * as z from 'zod';
+import * as z from '@evenhouse/core/zod';
 import { defineEndpoint } from './endpoint';
 import { idField, optionalTextField, pageOf } from './fields';
 

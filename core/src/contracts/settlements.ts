@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '@evenhouse/core/zod';
 import { transferSchema } from './balances';
 import { defineEndpoint } from './endpoint';
 import { formerMemberQuery } from './expenses';

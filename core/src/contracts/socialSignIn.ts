@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '@evenhouse/core/zod';
 import { challengeSchema, sessionSchema } from './auth';
 import { defineEndpoint } from './endpoint';
 import { idField, pageOf, textField } from './fields';

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '@evenhouse/core/zod';
 import type { Resource } from './endpoint';
 import { errorBodySchema } from './errors';
 import { idField } from './fields';

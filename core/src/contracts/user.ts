@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '@evenhouse/core/zod';
 import { LANGUAGES } from '../locales/languages';
 import { idField, instantField, textField } from './fields';
 

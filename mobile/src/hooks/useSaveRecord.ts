@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import * as z from 'zod';
+import * as z from '@evenhouse/core/zod';
 import { ApiError, newClientId } from '../api/client';
 
 interface Saved {
