@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useEntitlement } from '../../api/premiumApi';
 import { formatMoment, t } from '../../locales';
 import { space } from '../../theme';
+import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { Label } from '../ui/Label';
 
@@ -20,30 +21,31 @@ export function Benefits(): ReactElement {
     ? t('premium.activeUntil', { date: formatMoment(expiresAt) })
     : t('premium.activeForGood');
   return (
-    <View style={styles.benefits}>
+    <>
       <View style={styles.heading}>
         <Label variant="display" level={2}>
           {t(premium ? 'premium.activeHeadline' : 'premium.headline')}
         </Label>
         <Label tone="muted">{premium ? term : t('premium.pitch')}</Label>
       </View>
-      {BENEFITS.map(({ name, icon, tone }) => (
-        <View key={name} style={styles.benefit}>
-          <IconTile name={icon} tone={tone} />
-          <View style={styles.text}>
-            <Label variant="strong">{t(`premium.benefits.${name}.title`)}</Label>
-            <Label variant="small" tone="muted">
-              {t(`premium.benefits.${name}.text`)}
-            </Label>
+      <Card>
+        {BENEFITS.map(({ name, icon, tone }) => (
+          <View key={name} style={styles.benefit}>
+            <IconTile name={icon} tone={tone} />
+            <View style={styles.text}>
+              <Label variant="strong">{t(`premium.benefits.${name}.title`)}</Label>
+              <Label variant="small" tone="muted">
+                {t(`premium.benefits.${name}.text`)}
+              </Label>
+            </View>
           </View>
-        </View>
-      ))}
-    </View>
+        ))}
+      </Card>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  benefits: { gap: space.md, paddingBottom: space.xs },
   heading: { gap: space.xs },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   text: { flex: 1 },

@@ -3,8 +3,8 @@ export const premium = {
   headline: 'Get the full picture',
   pitch: 'Splitting, chores, bills and chat are always free. Premium adds the extras.',
   benefits: {
-    stats: { title: 'Graphs and statistics', text: 'Where the money goes, month by month.' },
-    share: { title: 'Share your graphs', text: 'Send them as a picture through any app.' },
+    stats: { title: 'Graphs and statistics', text: 'See where the money goes.' },
+    share: { title: 'Share your graphs', text: 'As a picture, through any app.' },
     photos: { title: 'Photo attachments', text: 'On expenses, on bills and in the chat.' },
     noAds: { title: 'No ads', text: 'The banner above the tabs goes away.' },
   },
