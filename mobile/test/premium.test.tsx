@@ -1,4 +1,4 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { Image } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
@@ -36,7 +36,7 @@ function storeWith(answers: Partial<BillingService>) {
 async function share() {
   await tap('Share');
   // The picture is taken once its logo has loaded.
-  await fireEventAsync(screen.UNSAFE_getByType(Image), 'loadEnd');
+  await act(() => screen.UNSAFE_getByType(Image).props.onLoadEnd());
 }
 
 test('after a purchase the charts show, and Share hands the system sheet a PNG file', async () => {

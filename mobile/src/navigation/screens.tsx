@@ -4,6 +4,7 @@ import { HouseGate } from '../components/sync/HouseGate';
 import { Backdrop } from '../components/ui/Backdrop';
 import { lazyComponent } from '../components/ui/lazyComponent';
 import { NotLoaded, type QueryStatus } from '../components/ui/Loaded';
+import { LongList } from '../components/ui/LongList';
 import { Screen } from '../components/ui/Screen';
 import { t, useLanguage } from '../locales';
 import type { StackParams } from './index';
@@ -38,7 +39,11 @@ function entry<Name>(name: Name, route: RouteDefinition, gated: boolean): Screen
 // Home stands behind one gate for all of its tabs.
 export const tabScreens: ScreenEntry<TabName>[] = TABS.flatMap((name) => {
   const route = routes[name];
-  return route ? entry(name, route, false) : [];
+  if (!route) return [];
+  // Side by side, so that a tab does not wait for one download after another.
+  const load = async (): Promise<ComponentType> =>
+    (await Promise.all([route.load(), LongList.preload()]))[0];
+  return entry(name, { ...route, load }, false);
 });
 
 export const stackScreens: ScreenEntry<keyof StackParams>[] = Object.entries(routes)

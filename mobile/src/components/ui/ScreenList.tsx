@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { t } from '../../locales';
@@ -8,6 +7,7 @@ import { AddButton, type AddButtonProps } from './AddButton';
 import { Divider } from './Divider';
 import { listEntries, type ListEntry } from './listEntries';
 import { NotLoaded, type QueryStatus } from './Loaded';
+import { LongList } from './LongList';
 import { Notice } from './Notice';
 import { useContentPadding } from './ScrollBody';
 import { SectionLabel } from './SectionLabel';
@@ -94,7 +94,7 @@ export function ScreenList<Item>({
   return (
     <>
       {add && <AddButton {...add} />}
-      <FlashList
+      <LongList
         data={entries}
         renderItem={renderEntry}
         keyExtractor={(entry) => entry.key}
