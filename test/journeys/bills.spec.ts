@@ -48,7 +48,7 @@ test('check 8: a bill is reminded at 09:00, and paying it adds a linked expense'
   await button(ana, 'Mark paid').click();
   await ana.getByRole('tab', { name: 'Expenses' }).click();
   await button(ana, /^Power.*€96\.40/).click();
-  await button(ana, /bill/i).click();
+  await button(ana, /Open the bill/).click();
   await expect(button(ana, 'Open the expense')).toBeVisible();
 });
 

@@ -41,7 +41,7 @@ test('a late turn is done once on a double tap, then caught up', async ({
 
   await button(page, 'Done: turn the wheel').dblclick();
   await expect(button(page, /^Bins/)).toContainText(/You.*15 days overdue/);
-  await button(page, 'Catch up').click();
+  await button(page, /^Catch up to Mon,? 29 Mar/).click();
   await expect(button(page, /^Bins/)).toContainText(/You.*29 Mar/);
 
   await button(page, 'Turns and history').click();

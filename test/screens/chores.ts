@@ -26,6 +26,13 @@ export const screens: TourScreen[] = [
     reach: tap('Turns and history'),
     shows: 'Coming turns',
   },
+  {
+    name: 'skipped',
+    as: 'priya',
+    path: '/chores',
+    reach: tap(/^Vacuum and mop/),
+    shows: /Every 2 weeks/,
+  },
   { name: 'new', as: 'maya', path: '/chores/edit', shows: 'Rotation order' },
   { name: 'edit', as: 'maya', path: '/chores', reach: tap('Edit chore'), shows: 'Rotation order' },
   { name: 'history', as: 'jonas', path: '/chores/history', shows: /Done by/ },

@@ -41,12 +41,14 @@ export function ChoreRow({ chore, selected, onSelect, onDone }: ChoreRowProps): 
       <Row
         leading={<AssigneeAvatar userId={assigneeId} />}
         title={name}
-        subtitle={who}
         onPress={onSelect}
         action={active && done}
       >
-        <Label variant="small" tone={isOverdue(chore, today) ? 'danger' : 'muted'}>
-          {active ? dueText(nextDue, today) : t('chores.paused')}
+        <Label variant="small" tone="muted">
+          {`${who} · `}
+          <Label variant="small" tone={isOverdue(chore, today) ? 'danger' : 'muted'}>
+            {active ? dueText(nextDue, today) : t('chores.paused')}
+          </Label>
         </Label>
       </Row>
       {selected && <View style={styles.marker} />}
@@ -59,8 +61,8 @@ const createStyles = ({ colors }: Theme) =>
     marker: {
       position: 'absolute',
       left: -space.xs,
-      top: space.xl,
-      bottom: space.xl,
+      top: space.lg,
+      bottom: space.lg,
       width: space.sm,
       borderRadius: radius.pill,
       backgroundColor: colors.primary,

@@ -14,7 +14,6 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { Label } from '../ui/Label';
-import { Notice } from '../ui/Notice';
 import { ChoreWheel } from './ChoreWheel';
 import { HandOverSheet } from './HandOverSheet';
 import { TurnSummary } from './TurnSummary';
@@ -64,13 +63,14 @@ export function WheelCard({
       <TurnSummary chore={chore} away={away} />
 
       {isOverdue(chore, today) && (
-        <Notice
+        <Button
+          compact
+          variant="tinted"
           tone="warning"
           icon="play-forward-outline"
-          message={t('chores.catchUpHint', {
-            date: nearDay(catchUp(chore, away, today).nextDue, today),
-          })}
-          action={{ label: t('chores.catchUp'), onPress: () => actions.catchUp(chore) }}
+          label={t('chores.catchUp', { date: nearDay(catchUp(chore, away, today).nextDue, today) })}
+          onPress={() => actions.catchUp(chore)}
+          style={styles.catchUp}
         />
       )}
       <View style={styles.actions}>
@@ -109,6 +109,7 @@ const styles = StyleSheet.create({
   card: { gap: space.md, paddingBottom: space.xs, overflow: 'hidden' },
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
   titles: { flex: 1 },
+  catchUp: { alignSelf: 'center', marginVertical: -space.xs },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
