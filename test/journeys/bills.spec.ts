@@ -2,10 +2,9 @@ import { leaveHouse } from '@evenhouse/core/contracts/members';
 import type { Page } from '@playwright/test';
 import { sweepReminders } from '../../backend/src/services/reminders';
 import { addBill, noticesOf, unpaidBills } from '../../backend/test/support/schedules';
+import { button } from '../support/button';
 import { expect, test } from '../support/journey';
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const shown = (page: Page, text: string) =>
   page.getByText(text, { exact: true }).filter({ visible: true });
 

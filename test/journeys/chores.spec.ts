@@ -1,9 +1,10 @@
+import { getMe } from '@evenhouse/core/contracts/me';
 import type { Page } from '@playwright/test';
+import { sweepReminders } from '../../backend/src/services/reminders';
 import { addChore } from '../../backend/test/support/schedules';
+import { button } from '../support/button';
 import { expect, test } from '../support/journey';
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const wheel = (page: Page) => page.getByRole('img', { name: /^The wheel of/ });
 
 test.beforeEach(({ travel }) => travel('2027-03-01T06:00:00Z'));
@@ -44,7 +45,7 @@ test('a late turn is done once on a double tap, then caught up', async ({
   await button(page, /^Catch up to Mon,? 29 Mar/).click();
   await expect(button(page, /^Bins/)).toContainText(/You.*29 Mar/);
 
-  await button(page, 'Turns and history').click();
+  await button(page, 'All turns').click();
   await expect(page.getByText(/^Done by/)).toHaveText(['Done by Ben for Ana']);
 });
 
@@ -89,4 +90,21 @@ test('an admin takes a common chore, reorders, skips, pauses and deletes it', as
   await button(page, 'Delete chore').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Delete chore' }).click();
   await expect(page.getByText('No chores yet')).toBeVisible();
+});
+
+test('a member who asks for it in Settings is reminded by e-mail', async ({
+  server,
+  open,
+  travel,
+}) => {
+  const house = await server.newHouse(['Ana']);
+  const [ana] = house.members;
+  await addChore([ana], { description: 'Paper too.' });
+  const page = await open(ana, { house, path: '/settings' });
+
+  await page.getByRole('switch', { name: 'Reminders by e-mail' }).click();
+  await expect.poll(async () => (await ana.call(getMe)).emailReminders).toBe(true);
+  await travel('2027-03-01T09:00:00+01:00');
+  await sweepReminders(server.app);
+  expect((await server.inbox.take(ana.email)).text).toMatch(/Your turn: Bins\n.*Paper too/);
 });

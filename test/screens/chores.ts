@@ -23,7 +23,7 @@ export const screens: TourScreen[] = [
     name: 'detail',
     as: 'maya',
     path: '/chores',
-    reach: tap('Turns and history'),
+    reach: tap('All turns'),
     shows: 'Coming turns',
   },
   {

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import * as z from '@evenhouse/core/zod';
 import { ApiError, newClientId } from '../api/client';
+import { t } from '../locales';
 
 interface Saved {
   id: string;
@@ -33,11 +34,9 @@ export function useSaveRecord<Details>(
     try {
       return await update(details, saved.current);
     } catch (error) {
-      // The form shows the conflict and keeps what was typed. Saving again then replaces theirs.
-      if (error instanceof ApiError && error.code === 'stale_version') {
-        saved.current = conflictSchema.parse(error.details).current;
-      }
-      throw error;
+      if (!(error instanceof ApiError) || error.code !== 'stale_version') throw error;
+      saved.current = conflictSchema.parse(error.details).current;
+      throw new ApiError(error.status, { ...error, message: t('forms.editConflict') });
     }
   };
 }

@@ -12,11 +12,12 @@ import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { Label } from '../ui/Label';
-import { STATUS_TONES } from './billText';
+import { isLongAmount, STATUS_TONES } from './billText';
 
 export function BillHeadline({ bill }: { bill: Bill }): ReactElement {
   const { house, money, nameOf, today } = useHouse();
   const { paidBy, paidAt } = bill;
+  const amount = money(bill.amountMinor);
   const status = billStatus(bill, today);
   return (
     <Card style={styles.card}>
@@ -28,8 +29,13 @@ export function BillHeadline({ bill }: { bill: Bill }): ReactElement {
       <Label variant="heading" level={2} align="center">
         {bill.name}
       </Label>
-      <Label variant="display" numeric align="center" style={styles.amount}>
-        {money(bill.amountMinor)}
+      <Label
+        variant={isLongAmount(amount) ? 'title' : 'display'}
+        numeric
+        align="center"
+        style={styles.amount}
+      >
+        {amount}
       </Label>
       <View>
         <Badge

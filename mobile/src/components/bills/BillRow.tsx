@@ -10,10 +10,12 @@ import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Label } from '../ui/Label';
 import { Row } from '../ui/Row';
+import { isLongAmount } from './billText';
 
 export function BillRow({ bill }: { bill: Bill }): ReactElement {
   const navigation = useAppNavigation();
   const { money, nameOf, today } = useHouse();
+  const amount = money(bill.amountMinor);
   const params = { billId: bill.id };
   const open = (): void => navigation.navigate('BillDetail', params);
 
@@ -23,7 +25,7 @@ export function BillRow({ bill }: { bill: Bill }): ReactElement {
         icon="checkmark"
         title={bill.name}
         subtitle={t('bills.paidByName', { name: nameOf(bill.paidBy) })}
-        value={money(bill.amountMinor)}
+        value={amount}
         valueCaption={formatDay(bill.dueDate)}
         trailing={null}
         onPress={open}
@@ -33,6 +35,7 @@ export function BillRow({ bill }: { bill: Bill }): ReactElement {
     );
   }
 
+  const look = isLongAmount(amount) ? null : CATEGORY_LOOKS[bill.category];
   const markPaid = (
     <Button
       compact
@@ -43,9 +46,9 @@ export function BillRow({ bill }: { bill: Bill }): ReactElement {
     />
   );
   return (
-    <Row {...CATEGORY_LOOKS[bill.category]} title={bill.name} action={markPaid} onPress={open}>
+    <Row {...look} title={bill.name} action={markPaid} onPress={open}>
       <Label variant="smallStrong" numeric>
-        {money(bill.amountMinor)}
+        {amount}
       </Label>
       <Label variant="small" tone={billStatus(bill, today) === 'overdue' ? 'danger' : 'muted'}>
         {dueText(bill.dueDate, today)}

@@ -25,11 +25,12 @@ function Figure({ label, value }: { label: string; value: string }): ReactElemen
 }
 
 /** What the house must pay soon, overdue bills included, and how much of that is yours. */
-export function BillsSummary({ unpaid }: { unpaid: Bill[] }): ReactElement {
+export function BillsSummary({ unpaid }: { unpaid: Bill[] }): ReactElement | null {
   const { activeMembers, me, money, today } = useHouse();
   const activeIds = activeMembers.map(({ userId }) => userId);
   const lastDay = shiftDay(today, DAYS_AHEAD);
   const soon = unpaid.filter((bill) => bill.dueDate <= lastDay);
+  if (soon.length === 0) return null;
   const splits = soon.map((bill) => sharesOf(bill, activeIds));
   const mine = splits.flat().filter(({ userId }) => userId === me.userId);
 

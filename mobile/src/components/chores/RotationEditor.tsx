@@ -7,7 +7,6 @@ import { Checkbox } from '../ui/Checkbox';
 import { Chip, ChipRow } from '../ui/Chip';
 import { Group } from '../ui/Group';
 import { IconButton } from '../ui/IconButton';
-import { MemberAvatar } from '../ui/MemberAvatar';
 import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Row';
 
@@ -71,7 +70,6 @@ export function RotationEditor({
             onChange={() => onChange({ rotation: toggled(rotation, userId) })}
           />
         }
-        leading={<MemberAvatar userId={userId} size={28} />}
         title={name}
         action={seated && arrows}
       />

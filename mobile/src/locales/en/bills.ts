@@ -1,6 +1,5 @@
 export const bills = {
   add: 'Add a bill',
-  addFirst: 'Add the first bill',
   emptyTitle: 'No bills yet',
   emptyMessage: 'Add rent, power or internet once, and everyone is reminded before it is due.',
   statuses: { overdue: 'Overdue', upcoming: 'Upcoming', paid: 'Paid' },

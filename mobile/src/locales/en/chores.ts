@@ -36,7 +36,7 @@ export const chores = {
   handedOver: '%{name} has this turn now.',
   awayThatDay: 'Away that day',
   ownTurn: 'It was their turn',
-  details: 'Turns and history',
+  details: 'All turns',
   comingTurns: 'Coming turns',
   history: {
     title: 'Who did what',

@@ -7,6 +7,7 @@ import { chores } from './chores';
 import { common } from './common';
 import { discover } from './discover';
 import { expenses } from './expenses';
+import { forms } from './forms';
 import { houses } from './houses';
 import { imports } from './imports';
 import { inbox } from './inbox';
@@ -28,6 +29,7 @@ export const en = {
   chores,
   discover,
   expenses,
+  forms,
   houses,
   imports,
   inbox,

@@ -7,8 +7,8 @@ import { categoryOptions } from '../../components/expenses/categories';
 import { SplitField } from '../../components/expenses/SplitField';
 import { PhotoField } from '../../components/photos/PhotoField';
 import { AmountField } from '../../components/ui/AmountField';
-import { Button } from '../../components/ui/Button';
 import { DateField } from '../../components/ui/DateField';
+import { FormFooter } from '../../components/ui/FormFooter';
 import { Group } from '../../components/ui/Group';
 import { Notice } from '../../components/ui/Notice';
 import { OptionPicker } from '../../components/ui/OptionPicker';
@@ -23,20 +23,11 @@ function BillEditor({ bill }: { bill?: Bill }): ReactElement {
   const { form, peopleChanged } = useBillForm(bill);
   const [uploading, setUploading] = useState(false);
 
-  const footer = (
-    <>
-      <Notice message={form.error} />
-      <Button
-        label={t('common.save')}
-        loading={form.submitting}
-        disabled={uploading}
-        onPress={form.submit}
-      />
-    </>
-  );
-
   return (
-    <Screen title={t(bill ? 'bills.editor.editTitle' : 'bills.editor.newTitle')} footer={footer}>
+    <Screen
+      title={t(bill ? 'bills.editor.editTitle' : 'bills.editor.newTitle')}
+      footer={<FormFooter form={form} disabled={uploading} />}
+    >
       <Group form>
         <TextField label={t('bills.editor.name')} autoFocus={!bill} {...form.field('name')} />
         <AmountField

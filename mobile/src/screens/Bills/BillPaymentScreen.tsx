@@ -6,7 +6,7 @@ import { usePaymentForm } from '../../components/bills/usePaymentForm';
 import { WithBill } from '../../components/bills/WithBill';
 import { SplitField } from '../../components/expenses/SplitField';
 import { AmountField } from '../../components/ui/AmountField';
-import { Button } from '../../components/ui/Button';
+import { FormFooter } from '../../components/ui/FormFooter';
 import { Group } from '../../components/ui/Group';
 import { MemberPicker } from '../../components/ui/MemberPicker';
 import { Notice } from '../../components/ui/Notice';
@@ -22,15 +22,8 @@ function BillPayment({ bill }: { bill: Bill }): ReactElement {
   const next = nextTerms(bill);
   const action = t(splitOnly ? 'bills.splitNow' : 'bills.markPaid');
 
-  const footer = (
-    <>
-      <Notice message={form.error} />
-      <Button label={action} loading={form.submitting} onPress={form.submit} />
-    </>
-  );
-
   return (
-    <Screen title={action} eyebrow={bill.name} footer={footer}>
+    <Screen title={action} eyebrow={bill.name} footer={<FormFooter form={form} label={action} />}>
       {peopleChanged && form.values.split && (
         <Notice tone="warning" message={t('errors.bill_people_changed')} />
       )}

@@ -31,7 +31,7 @@ export function BillsScreen(): ReactElement {
         renderItem={(bill) => <BillRow bill={bill} />}
         header={
           <>
-            {unpaid.length > 0 && <BillsSummary unpaid={unpaid} />}
+            <BillsSummary unpaid={unpaid} />
             <PermissionRow />
           </>
         }
@@ -40,10 +40,10 @@ export function BillsScreen(): ReactElement {
             icon="receipt-outline"
             title={t('bills.emptyTitle')}
             message={t('bills.emptyMessage')}
-            action={{ ...add, label: t('bills.addFirst') }}
+            action={add}
           />
         }
-        add={add}
+        add={bills.items.length > 0 ? add : undefined}
       />
     </TabScreen>
   );

@@ -5,11 +5,10 @@ import type { ReactElement } from 'react';
 import { RotationEditor } from '../../components/chores/RotationEditor';
 import { useChoreForm } from '../../components/chores/useChoreForm';
 import { WithChore } from '../../components/chores/WithChore';
-import { Button } from '../../components/ui/Button';
 import { DateField } from '../../components/ui/DateField';
+import { FormFooter } from '../../components/ui/FormFooter';
 import { Group } from '../../components/ui/Group';
 import { MemberPicker } from '../../components/ui/MemberPicker';
-import { Notice } from '../../components/ui/Notice';
 import { OptionPicker } from '../../components/ui/OptionPicker';
 import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
@@ -27,15 +26,11 @@ function ChoreEditor({ chore, suggestion }: { chore?: Chore; suggestion?: string
     ({ userId }) => rotation.includes(userId) && !skipped.includes(userId),
   );
 
-  const footer = (
-    <>
-      <Notice message={form.error} />
-      <Button label={t('common.save')} loading={form.submitting} onPress={form.submit} />
-    </>
-  );
-
   return (
-    <Screen title={t(chore ? 'chores.editor.editTitle' : 'chores.editor.newTitle')} footer={footer}>
+    <Screen
+      title={t(chore ? 'chores.editor.editTitle' : 'chores.editor.newTitle')}
+      footer={<FormFooter form={form} />}
+    >
       <Group form>
         <TextField
           label={t('chores.editor.name')}
