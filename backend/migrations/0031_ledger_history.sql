@@ -8,7 +8,7 @@ CREATE TABLE ledger_history (
   old_values json,
   actor_id uuid NOT NULL,
   at timestamptz NOT NULL,
-  PRIMARY KEY (house_id, id),
+  PRIMARY KEY (house_id, at, id),
   FOREIGN KEY (house_id, actor_id) REFERENCES memberships ON UPDATE CASCADE
 );
 CREATE INDEX ON ledger_history (subject_id, id);

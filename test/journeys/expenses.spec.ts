@@ -2,14 +2,8 @@ import { listExpenses, updateExpense } from '@evenhouse/core/contracts/expenses'
 import { removeMember } from '@evenhouse/core/contracts/members';
 import { netsSeenBy, spend } from '../../backend/test/support/expenses';
 import type { TestServer, TestUser } from '../../backend/test/support/server';
-import {
-  balanceCard,
-  expenseRow,
-  field,
-  openSplit,
-  press,
-  startExpense,
-} from '../support/expenses';
+import { field, press } from '../support/controls';
+import { balanceCard, expenseRow, openSplit, startExpense } from '../support/expenses';
 import { expect, test } from '../support/journey';
 
 async function flat(server: TestServer, details?: Record<string, string>) {
@@ -36,7 +30,7 @@ test('check 3: 10.00 split equally among three is right to the cent', async ({ s
   expect(await netsSeenBy(ana)).toEqual([666, -333, -333]);
 
   await expenseRow(bens, 'Pizza').click();
-  await expect(bens.getByText('Only Ana, who paid, or an admin can change this.')).toBeVisible();
+  await expect(bens.getByText('Only Ana or an admin can change this.')).toBeVisible();
   await expect(bens.getByRole('button', { name: /^(Edit|Delete)/ })).toHaveCount(0);
 });
 

@@ -1,7 +1,8 @@
 import { listExpenses } from '@evenhouse/core/contracts/expenses';
 import type { Page } from '@playwright/test';
 import type { Sample } from '../../dev/sample/sample';
-import { field, openSplit, press } from '../support/expenses';
+import { field, press } from '../support/controls';
+import { openSplit } from '../support/expenses';
 import type { TourScreen } from '../support/tour';
 
 const EDITOR = '/expenses/edit';

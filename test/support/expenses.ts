@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { field } from './controls';
 
 export function balanceCard(page: Page): Locator {
   return page.getByTestId('my-balance');
@@ -6,14 +7,6 @@ export function balanceCard(page: Page): Locator {
 
 export function expenseRow(page: Page, title: string): Locator {
   return page.getByRole('button', { name: new RegExp(`^${title} `) });
-}
-
-export function press(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-export function field(page: Page, name: string): Locator {
-  return page.getByRole('textbox', { name, exact: true });
 }
 
 /** Opens the editor from the Expenses tab and fills it in, without saving. */

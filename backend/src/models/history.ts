@@ -34,17 +34,19 @@ const ENTRIES = `
     action = 'deleted' AND NOT EXISTS (
       SELECT FROM ledger_history later WHERE later.subject_id = h.subject_id AND later.id > h.id
     ) AS "stillDeleted"
-  FROM ledger_history h WHERE house_id = $1 AND id < $2`;
-const NEWEST_PAGE = `ORDER BY id DESC LIMIT ${PAGE_FETCH}`;
+  FROM ledger_history h WHERE house_id = $1 AND (at, id) < ($2, $3)`;
+const NEWEST_PAGE = `ORDER BY at DESC, id DESC LIMIT ${PAGE_FETCH}`;
+
+const positionSchema = z.tuple([z.coerce.date().min(0), z.int()]);
 
 export async function pageOfHistory(
   db: Db,
   houseId: string,
   { cursor, subjectId }: { cursor?: string; subjectId?: string },
 ): Promise<Page<HistoryEntry>> {
-  const values = [houseId, readCursor(cursor, z.int()) ?? Number.MAX_SAFE_INTEGER];
+  const values = [houseId, ...(readCursor(cursor, positionSchema) ?? ['infinity', 0])];
   const rows = await (subjectId
-    ? db.many<HistoryEntry>(`${ENTRIES} AND subject_id = $3 ${NEWEST_PAGE}`, [...values, subjectId])
+    ? db.many<HistoryEntry>(`${ENTRIES} AND subject_id = $4 ${NEWEST_PAGE}`, [...values, subjectId])
     : db.many<HistoryEntry>(`${ENTRIES} ${NEWEST_PAGE}`, values));
-  return toPage(rows, (entry) => entry.id);
+  return toPage(rows, ({ at, id }) => [at, id]);
 }

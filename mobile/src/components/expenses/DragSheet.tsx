@@ -1,4 +1,7 @@
-import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -32,9 +35,16 @@ export function DragSheet({ label, header, children, onClose }: DragSheetProps):
   return (
     <ModalLayer label={label} onClose={onClose} style={{ paddingTop }}>
       <GestureHandlerRootView style={styles.column}>
-        <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={() => onClose()} />
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={() => onClose()}
+        />
         <BottomSheet
           enablePanDownToClose
+          // Room for over-dragging is overflow, which a browser scrolls to when focus moves in.
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           onClose={onClose}
           accessible={false}
           accessibilityRole={null}
@@ -55,7 +65,11 @@ export function DragSheet({ label, header, children, onClose }: DragSheetProps):
 const createStyles = ({ colors, gutter, radius, size }: Theme) =>
   StyleSheet.create({
     column: { flex: 1, width: '100%', maxWidth: size.column },
-    background: { borderTopLeftRadius: 28, borderTopRightRadius: 28, backgroundColor: colors.backdrop[1] },
+    background: {
+      borderTopLeftRadius: 28,
+      borderTopRightRadius: 28,
+      backgroundColor: colors.backdrop[1],
+    },
     handle: {
       alignSelf: 'center',
       width: 40,
@@ -64,6 +78,10 @@ const createStyles = ({ colors, gutter, radius, size }: Theme) =>
       borderRadius: radius.pill,
       backgroundColor: colors.inputBorder,
     },
-    header: { paddingHorizontal: gutter, paddingBottom: space.md, backgroundColor: colors.backdrop[1] },
+    header: {
+      paddingHorizontal: gutter,
+      paddingBottom: space.md,
+      backgroundColor: colors.backdrop[1],
+    },
     content: { gap: space.md, paddingHorizontal: gutter },
   });

@@ -26,9 +26,13 @@ export function NewExpenseForm({ initial, queued }: NewExpenseFormProps): ReactE
   const form = useExpenseForm({
     initial,
     onSubmit: async (input): Promise<void> => {
-      await enqueue('expense', { ...input, clientId, currency });
+      await enqueue('expense', { ...input, clientId, currency }, !!queued);
       leave(() => navigation.popTo('Home', { screen: 'Expenses' }));
-      toast({ message: t('expenses.editor.added', { title: input.title }) });
+      toast({
+        message: t(queued ? 'expenses.editor.saved' : 'expenses.editor.added', {
+          title: input.title,
+        }),
+      });
     },
   });
   const leave = useLeaveGuard(form.dirty);

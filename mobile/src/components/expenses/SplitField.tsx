@@ -55,7 +55,7 @@ export function SplitField({
         label={t('expenses.fields.shares')}
         text={t(`expenses.split.summaries.${value.mode}`, { count: input.shares.length })}
         leading={<Icon name="people-outline" size={18} tone="brand" />}
-        hint={outcome}
+        hint={amount.ok ? outcome : undefined}
         error={error ?? problem}
         onPress={() => loadSheet().then(setOpen, toastError)}
       />

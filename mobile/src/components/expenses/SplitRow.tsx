@@ -15,6 +15,8 @@ import { TextField } from '../ui/TextField';
 import { isTicked, weightText, type SplitContext, type SplitDraft } from './splitDraft';
 
 const AVATAR_SIZE = 32;
+/** The same in every mode, so that the sheet keeps its height when the mode changes. */
+const ROW_HEIGHT = 62;
 
 interface WeightStepperProps {
   name: string;
@@ -26,7 +28,13 @@ function WeightStepper({ name, value, onChange }: WeightStepperProps): ReactElem
   const weight = Math.max(0, Math.trunc(Number(value)) || 0);
   return (
     <View style={styles.stepper}>
-      <IconButton icon="remove" tone="brand" label={t('expenses.split.fewer', { name })} disabled={weight === 0} onPress={() => onChange(String(weight - 1))} />
+      <IconButton
+        icon="remove"
+        tone="brand"
+        label={t('expenses.split.fewer', { name })}
+        disabled={weight === 0}
+        onPress={() => onChange(String(weight - 1))}
+      />
       <TextField
         hideLabel
         selectTextOnFocus
@@ -37,7 +45,13 @@ function WeightStepper({ name, value, onChange }: WeightStepperProps): ReactElem
         style={value.length > 3 ? styles.wideWeight : styles.weight}
         inputStyle={styles.weightText}
       />
-      <IconButton icon="add" tone="brand" label={t('expenses.split.more', { name })} disabled={weight >= MAX_WEIGHT} onPress={() => onChange(String(weight + 1))} />
+      <IconButton
+        icon="add"
+        tone="brand"
+        label={t('expenses.split.more', { name })}
+        disabled={weight >= MAX_WEIGHT}
+        onPress={() => onChange(String(weight + 1))}
+      />
     </View>
   );
 }
@@ -52,7 +66,14 @@ interface SplitRowProps {
 }
 
 /** One person in the split sheet: a tick, an amount or a number of shares, and what it comes to. */
-export function SplitRow({ member, draft, context, shareMinor, error, onChange }: SplitRowProps): ReactElement {
+export function SplitRow({
+  member,
+  draft,
+  context,
+  shareMinor,
+  error,
+  onChange,
+}: SplitRowProps): ReactElement {
   const { money, nameOf } = useHouse();
   const { userId } = member;
   const name = nameOf(userId);
@@ -61,17 +82,21 @@ export function SplitRow({ member, draft, context, shareMinor, error, onChange }
 
   if (draft.mode === 'equal') {
     const checked = isTicked(draft, member);
-    const toggled = context.people.filter((person) => isTicked(draft, person) !== (person === member));
+    const toggled = context.people.filter(
+      (person) => isTicked(draft, person) !== (person === member),
+    );
     return (
-      <Row
-        role="checkbox"
-        checked={checked}
-        title={name}
-        value={share}
-        leading={avatar}
-        trailing={<CheckMark checked={checked} />}
-        onPress={() => onChange({ ...draft, ticked: toggled.map((person) => person.userId) })}
-      />
+      <View style={styles.ticking}>
+        <Row
+          role="checkbox"
+          checked={checked}
+          title={name}
+          value={share}
+          leading={avatar}
+          trailing={<CheckMark checked={checked} />}
+          onPress={() => onChange({ ...draft, ticked: toggled.map((person) => person.userId) })}
+        />
+      </View>
     );
   }
 
@@ -99,7 +124,11 @@ export function SplitRow({ member, draft, context, shareMinor, error, onChange }
           style={context.amountMinor < 1e6 ? styles.amount : styles.wideAmount}
         />
       ) : (
-        <WeightStepper name={name} value={weightText(draft, member)} onChange={(text) => onChange({ ...draft, weights: { ...draft.weights, [userId]: text } })} />
+        <WeightStepper
+          name={name}
+          value={weightText(draft, member)}
+          onChange={(text) => onChange({ ...draft, weights: { ...draft.weights, [userId]: text } })}
+        />
       )}
       {error ? (
         <Label role="alert" variant="small" tone="danger" style={styles.error}>
@@ -111,7 +140,9 @@ export function SplitRow({ member, draft, context, shareMinor, error, onChange }
 }
 
 const styles = StyleSheet.create({
+  ticking: { minHeight: ROW_HEIGHT, justifyContent: 'center' },
   row: {
+    minHeight: ROW_HEIGHT,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
@@ -121,12 +152,19 @@ const styles = StyleSheet.create({
     paddingLeft: space.lg,
     paddingRight: space.sm,
   },
-  person: { flexDirection: 'row', alignItems: 'center', gap: space.md, flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  person: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 120,
+  },
   name: { flex: 1 },
   amount: { width: 124 },
   wideAmount: { width: 200 },
   stepper: { flexDirection: 'row', alignItems: 'center' },
-  weight: { width: 48 },
+  weight: { width: 54 },
   wideWeight: { width: 72 },
   weightText: { paddingHorizontal: 0, textAlign: 'center', fontWeight: '600' },
   error: { width: '100%' },

@@ -9,7 +9,13 @@ import { Group } from '../ui/Group';
 import { Label } from '../ui/Label';
 import { Segmented } from '../ui/Segmented';
 import { DragSheet } from './DragSheet';
-import { isTicked, resolveSplit, withRestShared, type SplitContext, type SplitDraft } from './splitDraft';
+import {
+  isTicked,
+  resolveSplit,
+  withRestShared,
+  type SplitContext,
+  type SplitDraft,
+} from './splitDraft';
 import { SplitRow } from './SplitRow';
 
 export interface SplitSheetProps {
@@ -32,8 +38,18 @@ export function SplitSheet({ draft, context, onChange, onClose }: SplitSheetProp
         <Label variant="title" level={2} maxFontSizeMultiplier={1.4}>
           {t('expenses.fields.shares')}
         </Label>
-        <Label role="status" aria-live="polite" variant="smallStrong" tone={problem ? 'danger' : 'brand'} numeric>
-          {problem ?? t('expenses.split.complete', { amount: money(context.amountMinor), count: shares.length })}
+        <Label
+          role="status"
+          aria-live="polite"
+          variant="smallStrong"
+          tone={problem ? 'danger' : 'brand'}
+          numeric
+        >
+          {problem ??
+            t('expenses.split.complete', {
+              amount: money(context.amountMinor),
+              count: shares.length,
+            })}
         </Label>
       </View>
       <Button compact label={t('common.done')} onPress={onClose} />
@@ -69,7 +85,21 @@ export function SplitSheet({ draft, context, onChange, onClose }: SplitSheetProp
         />
       )}
       {draft.mode === 'exact' && (
-        <Button compact variant="plain" label={t('expenses.split.shareRest')} disabled={!restShared} onPress={() => restShared && onChange(restShared)} />
+        <Button
+          compact
+          variant="plain"
+          label={t('expenses.split.shareRest')}
+          disabled={!restShared}
+          onPress={() => restShared && onChange(restShared)}
+        />
+      )}
+      {draft.mode === 'shares' && (
+        <Button
+          compact
+          variant="plain"
+          label={t('expenses.split.oneEach')}
+          onPress={() => onChange({ ...draft, weights: {} })}
+        />
       )}
     </DragSheet>
   );

@@ -9,7 +9,7 @@ import { useDescribeChanges } from './useDescribeChanges';
 
 const ACTION_LOOKS: Record<HistoryEntry['action'], { icon: IconName; tone: Tone }> = {
   added: { icon: 'add', tone: 'brand' },
-  changed: { icon: 'pencil-outline', tone: 'warning' },
+  changed: { icon: 'create-outline', tone: 'warning' },
   deleted: { icon: 'trash-outline', tone: 'danger' },
   restored: { icon: 'refresh', tone: 'info' },
 };
@@ -19,12 +19,14 @@ interface HistoryRowProps extends Pick<
   'title' | 'subtitle' | 'value' | 'valueCaption' | 'struck' | 'onPress'
 > {
   entry: HistoryEntry;
+  /** Shown for an addition, so that edits and deletions stand out among many. */
+  subjectLook?: Pick<RowProps, 'icon' | 'tone'>;
   /** A button under the row. */
   button?: ReactNode;
 }
 
 /** A row with its action's icon and, for an edit, the old and new values under it. */
-export function HistoryRow({ entry, button, ...row }: HistoryRowProps): ReactElement {
+export function HistoryRow({ entry, subjectLook, button, ...row }: HistoryRowProps): ReactElement {
   const describeChanges = useDescribeChanges();
   const changes =
     entry.subject === 'expense' && entry.previous
@@ -32,7 +34,12 @@ export function HistoryRow({ entry, button, ...row }: HistoryRowProps): ReactEle
       : [];
   return (
     <View>
-      <Row {...ACTION_LOOKS[entry.action]} {...row} trailing={null} />
+      <Row
+        {...ACTION_LOOKS[entry.action]}
+        {...(entry.action === 'added' && subjectLook)}
+        {...row}
+        trailing={null}
+      />
       {changes.length > 0 && (
         <Label variant="small" numeric style={styles.below}>
           {changes.join('\n')}

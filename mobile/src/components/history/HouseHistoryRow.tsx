@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useHouse } from '../../hooks/useHouse';
 import { formatTime, t } from '../../locales';
 import { useAppNavigation } from '../../navigation';
+import { lookOf } from '../expenses/categories';
 import { useExpenseRemoval } from '../expenses/useExpenseRemoval';
 import { Button } from '../ui/Button';
 import { HistoryRow } from './HistoryRow';
@@ -36,7 +37,13 @@ export function HouseHistoryRow({ entry }: { entry: HistoryEntry }): ReactElemen
   };
 
   if (entry.subject === 'import') {
-    return <HistoryRow {...shared} title={t('expenses.history.imported', entry.values)} />;
+    return (
+      <HistoryRow
+        {...shared}
+        subjectLook={{ icon: 'download-outline' }}
+        title={t('expenses.history.imported', entry.values)}
+      />
+    );
   }
   if (entry.subject === 'settlement') {
     const { fromUserId, toUserId, amountMinor, forgiven } = entry.values;
@@ -45,6 +52,7 @@ export function HouseHistoryRow({ entry }: { entry: HistoryEntry }): ReactElemen
       <HistoryRow
         {...shared}
         title={t(forgiven ? 'expenses.history.forgave' : 'expenses.history.paid', names)}
+        subjectLook={{ icon: 'swap-horizontal' }}
         value={money(amountMinor)}
         onPress={() => navigation.navigate('Balances')}
       />
@@ -56,6 +64,7 @@ export function HouseHistoryRow({ entry }: { entry: HistoryEntry }): ReactElemen
   return (
     <HistoryRow
       {...shared}
+      subjectLook={lookOf(values)}
       title={values.title}
       value={money(signOf(values) * values.amountMinor)}
       onPress={() => navigation.navigate('ExpenseDetail', { expenseId: subjectId })}

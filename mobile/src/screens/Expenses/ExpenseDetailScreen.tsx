@@ -25,7 +25,7 @@ export function ExpenseDetailScreen(): ReactElement {
           <Button
             compact
             variant="tinted"
-            icon="pencil-outline"
+            icon="create-outline"
             label={t('common.edit')}
             onPress={() => navigation.navigate('ExpenseEditor', { expenseId })}
           />
