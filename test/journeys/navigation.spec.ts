@@ -1,3 +1,4 @@
+import { spend } from '../../backend/test/support/expenses';
 import { expect, test } from '../support/journey';
 
 test('every screen has an address, and back and reload follow it', async ({ server, open }) => {
@@ -62,4 +63,18 @@ test('a desktop shows a centred column that works by keyboard', async ({ server,
   expect(await page.getByRole('main').boundingBox()).toMatchObject({ x: 400, width: 480 });
   // The tab that is not showing must not take the keyboard's focus.
   await expect(page.locator('[aria-label="Settings"]:visible')).toHaveCount(1);
+});
+
+test('a list is where it was left after going back to it', async ({ server, open }) => {
+  const house = await server.newHouse(['Ana']);
+  const ana = house.members[0]!;
+  for (let count = 0; count < 45; count++) await spend(ana, [ana], { title: `Shop ${count}.` });
+  const page = await open(ana, { house });
+  await page.getByRole('button', { name: 'Shop 44.' }).hover();
+  await page.mouse.wheel(0, 1900);
+
+  const row = page.getByRole('button', { name: 'Shop 12.' });
+  await row.click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(row).toBeInViewport();
 });

@@ -1,7 +1,7 @@
 import type { KeyPaths } from '@evenhouse/core/locales/catalog';
+import { createI18n } from '@evenhouse/core/locales/createI18n';
 import { LANGUAGES, type Language } from '@evenhouse/core/locales/languages';
 import { getLocales } from 'expo-localization';
-import { I18n } from 'i18n-js';
 import { create } from 'zustand';
 import { usePreferences, type LanguageChoice } from '../stores/preferences';
 import { catalogs, type Catalog } from './catalogs';
@@ -21,7 +21,7 @@ function deviceLanguage(): Language {
   return spoken[0] ?? 'en';
 }
 
-const i18n = new I18n({ en });
+const i18n = createI18n({ en });
 const useActive = create<{ language: Language; locale: string }>(() => ({
   language: 'en',
   locale: localeOf('en'),

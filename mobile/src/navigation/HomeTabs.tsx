@@ -1,7 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useFocusEffect, useNavigationState, useRoute } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
 import { Dock } from '../components/home/Dock';
 import { HouseGate } from '../components/sync/HouseGate';
 import { BottomSpaceContext } from '../components/ui/bottomSpace';
@@ -9,16 +8,10 @@ import { useToasts } from '../components/ui/toast';
 import { useKeyboardOpen } from '../hooks/useKeyboardOpen';
 import { t, useLanguage } from '../locales';
 import type { TabParams } from './index';
+import { sceneLayout } from './Scene';
 import { tabScreens } from './screens';
 
 const Tabs = createBottomTabNavigator<TabParams>();
-
-/** A browser keeps the other tabs behind the open one, where the Tab key would still reach them. */
-function Scene({ children }: { children: ReactNode }): ReactElement {
-  const { key } = useRoute();
-  const open = useNavigationState(({ routes, index }) => routes[index]?.key === key);
-  return <View style={[styles.scene, !open && styles.closed]}>{children}</View>;
-}
 
 export function HomeTabs(): ReactElement {
   const language = useLanguage();
@@ -38,7 +31,7 @@ export function HomeTabs(): ReactElement {
       <BottomSpaceContext value={typing ? 0 : dockHeight}>
         <Tabs.Navigator
           screenOptions={{ headerShown: false }}
-          screenLayout={({ children }) => <Scene>{children}</Scene>}
+          screenLayout={sceneLayout}
           tabBar={({ state, navigation }) =>
             !typing && (
               <Dock key={language} state={state} navigation={navigation} onHeight={setDockHeight} />
@@ -58,8 +51,3 @@ export function HomeTabs(): ReactElement {
     </HouseGate>
   );
 }
-
-const styles = StyleSheet.create({
-  scene: { flex: 1 },
-  closed: Platform.select({ web: { visibility: 'hidden' }, default: {} }),
-});

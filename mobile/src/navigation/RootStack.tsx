@@ -1,10 +1,12 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { useCurrentHouse } from '../stores/currentHouse';
 import { useSession } from '../stores/session';
 import { HomeTabs } from './HomeTabs';
 import type { StackParams } from './index';
 import type { RouteDefinition } from './routeTypes';
+import { sceneLayout } from './Scene';
 import { stackScreens } from './screens';
 
 const Stack = createNativeStackNavigator<StackParams>();
@@ -21,6 +23,9 @@ const WITHIN_REACH: Record<FirstScreen, RouteDefinition['needs'][]> = {
 // toasts, questions and the Paywall would open behind the editor.
 const MODAL = { animation: 'slide_from_bottom', animationDuration: 280 } as const;
 
+// In a browser, only this presentation leaves the screens underneath laid out.
+const presentation = Platform.OS === 'web' ? 'transparentModal' : 'card';
+
 export function RootStack(): ReactElement {
   const userId = useSession((session) => session.user?.id);
   const houseId = useCurrentHouse((current) => current.houseId);
@@ -31,7 +36,8 @@ export function RootStack(): ReactElement {
 
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, presentation }}
+      screenLayout={sceneLayout}
       // A link that was opened while signed out, such as an invite, is followed after sign-in.
       UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
     >

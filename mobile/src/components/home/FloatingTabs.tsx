@@ -24,8 +24,7 @@ export function FloatingTabs({ state, navigation }: TabsState): ReactElement {
       <View style={styles.frost}>
         <View
           role="tablist"
-          // A browser reports a width of zero while another screen covers Home.
-          onLayout={({ nativeEvent }) => setBarWidth(nativeEvent.layout.width || barWidth)}
+          onLayout={({ nativeEvent }) => setBarWidth(nativeEvent.layout.width)}
           style={styles.tabs}
         >
           <Animated.View style={[styles.highlight, { width, transform: [{ translateX }] }]} />

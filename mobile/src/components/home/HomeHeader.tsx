@@ -54,7 +54,7 @@ export function HomeHeader({ title, action }: HomeHeaderProps): ReactElement {
 
 const createStyles = ({ gutter, space }: Theme) =>
   StyleSheet.create({
-    header: { paddingHorizontal: gutter, paddingTop: space.xs },
+    header: { paddingHorizontal: gutter, paddingVertical: space.xs },
     line: { flexDirection: 'row', alignItems: 'center' },
     // Puts the last icon itself, not its target, against the gutter.
     links: { marginRight: -space.md },

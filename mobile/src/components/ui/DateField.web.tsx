@@ -1,9 +1,12 @@
 import { useState, type CSSProperties, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { formatDay, t } from '../../locales';
 import { useStyles, type Theme } from '../../theme';
 import { ClearButton } from './ClearButton';
 import type { DateFieldProps } from './dateFieldProps';
 import { Field, useInputBox } from './Field';
+import { Icon } from './Icon';
+import { Label } from './Label';
 
 /** The browser's own date input. */
 export function DateField({
@@ -19,9 +22,22 @@ export function DateField({
   // While a date is half typed the input reports '' or the year 0002; the form sees neither.
   const [typed, setTyped] = useState<string | null>(null);
   const box = useInputBox({ focused: typed !== null, error: field.error });
+  const clearable = onClear && !!value;
   return (
     <Field {...field}>
       <View style={box}>
+        {typed === null && (
+          // The input writes a date as the browser does, where 01/08 may be either month.
+          <View
+            aria-hidden
+            style={[StyleSheet.absoluteFill, styles.written, clearable && styles.clear]}
+          >
+            <Label numberOfLines={1} tone={value ? undefined : 'muted'} style={styles.day}>
+              {value ? formatDay(value) : t('common.chooseDate')}
+            </Label>
+            {!clearable && <Icon name="calendar-outline" size={16} tone="muted" />}
+          </View>
+        )}
         <input
           type="date"
           aria-label={field.label}
@@ -36,13 +52,26 @@ export function DateField({
             if (!day) onClear?.();
             else if (!day.startsWith('0')) onChange(day);
           }}
-          style={style}
+          onClick={(event) => event.currentTarget.showPicker()}
+          style={{ ...style, opacity: typed === null ? 0 : 1 }}
         />
-        {onClear && value ? <ClearButton label={field.label} onPress={onClear} /> : null}
+        {clearable && <ClearButton label={field.label} onPress={onClear} />}
       </View>
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  written: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: 14,
+    paddingRight: 10,
+    pointerEvents: 'none',
+  },
+  clear: { paddingRight: 40 },
+  day: { flex: 1 },
+});
 
 const createStyles = ({ colors, dark, type }: Theme): CSSProperties => ({
   flex: 1,

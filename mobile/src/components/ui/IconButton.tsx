@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
   round: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
   target: { width: size.target, height: size.target },
   disc: { width: 38, height: 38 },
-  badge: { top: 0, right: -2 },
+  badge: { top: 3, left: 23 },
 });
