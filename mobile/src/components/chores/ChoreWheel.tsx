@@ -121,9 +121,8 @@ const createStyles = ({ colors, shadow }: Theme) =>
       borderColor: colors.cardBorder,
       backgroundColor: colors.surface,
       boxShadow: shadow.floating,
-      // The corners of the turning square would otherwise cover the buttons around it.
-      pointerEvents: 'none',
     },
-    disc: { position: 'absolute', inset: 0 },
+    // The corners of the turning square would otherwise cover the buttons around it.
+    disc: { position: 'absolute', inset: 0, pointerEvents: 'none' },
     pointer: { position: 'absolute', top: -27 },
   });

@@ -1,17 +1,19 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
-import type { ScrollView } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { useAbsences, useChores } from '../../api/choresApi';
 import { ChoreBoard } from '../../components/chores/ChoreBoard';
 import { TabScreen } from '../../components/home/TabScreen';
 import { PermissionRow } from '../../components/notifications/PermissionRow';
 import { Button } from '../../components/ui/Button';
+import { IconButton } from '../../components/ui/IconButton';
 import { Loaded } from '../../components/ui/Loaded';
 import { ScrollBody } from '../../components/ui/ScrollBody';
 import { useHouse } from '../../hooks/useHouse';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { t } from '../../locales';
 import { useAppNavigation, useParams, type TabParams } from '../../navigation';
+import { space } from '../../theme';
 
 export function ChoresScreen(): ReactElement {
   const navigation = useAppNavigation();
@@ -27,24 +29,32 @@ export function ChoresScreen(): ReactElement {
     tab.setParams({ choreId });
     scroll.current?.scrollTo({ y: 0, animated: !still });
   };
-  const add = { label: t('chores.add'), onPress: () => navigation.navigate('ChoreEditor') };
+
+  // Adding is rare, and a floating button would cover a row's Done.
+  const actions = (
+    <View style={styles.actions}>
+      <Button
+        compact
+        variant="tinted"
+        icon="airplane-outline"
+        label={t('chores.away.action')}
+        onPress={() => navigation.navigate('Away')}
+      />
+      {isAdmin && (
+        <IconButton
+          icon="add"
+          variant="filled"
+          label={t('chores.add')}
+          onPress={() => navigation.navigate('ChoreEditor')}
+        />
+      )}
+    </View>
+  );
 
   return (
-    <TabScreen
-      title={t('common.tabs.Chores')}
-      action={
-        <Button
-          compact
-          variant="tinted"
-          icon="airplane-outline"
-          label={t('chores.away.action')}
-          onPress={() => navigation.navigate('Away')}
-        />
-      }
-    >
+    <TabScreen title={t('common.tabs.Chores')} action={actions}>
       <ScrollBody
         scrollRef={scroll}
-        add={isAdmin ? add : undefined}
         onRefresh={() => Promise.all([chores.refetch(), absences.refetch()])}
       >
         <Loaded query={chores}>
@@ -55,3 +65,7 @@ export function ChoresScreen(): ReactElement {
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+});
