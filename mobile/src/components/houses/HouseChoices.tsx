@@ -8,6 +8,7 @@ import { useAppNavigation } from '../../navigation';
 import { useCurrentHouse } from '../../stores/currentHouse';
 import { Badge } from '../ui/Badge';
 import { CheckMark } from '../ui/Checkbox';
+import { EmptyState } from '../ui/EmptyState';
 import { Group } from '../ui/Group';
 import { Loaded } from '../ui/Loaded';
 import { Row, type RowProps } from '../ui/Row';
@@ -52,7 +53,17 @@ export function HouseChoices({ onChosen }: { onChosen?: () => void }): ReactElem
   return (
     <>
       <Loaded query={useHouses()}>
-        {({ items }) => items.length > 0 && <Group>{items.map(houseRow)}</Group>}
+        {({ items }) =>
+          items.length > 0 ? (
+            <Group>{items.map(houseRow)}</Group>
+          ) : (
+            <EmptyState
+              icon="home"
+              title={t('houses.picker.emptyTitle')}
+              message={t('houses.picker.empty')}
+            />
+          )
+        }
       </Loaded>
       <Group>
         <Row

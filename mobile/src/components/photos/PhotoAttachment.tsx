@@ -23,8 +23,10 @@ export function PhotoAttachment({ upload, url, onRemove }: PhotoAttachmentProps)
     <>
       <PhotoSourceSheet title={t('photos.add')} upload={upload} />
       {(!!url || unfinished) && (
-        <View style={styles.row}>
-          {upload.photo && <Picture source={upload.photo.uri} alt="" style={styles.thumb} />}
+        <View style={[styles.row, !!upload.error && styles.failed]}>
+          {upload.photo && (
+            <Picture source={upload.photo.uri} accessibilityLabel="" style={styles.thumb} />
+          )}
           {!upload.photo && !!url && <PhotoThumb url={url} style={styles.thumb} />}
           <View style={styles.status}>
             {unfinished ? <UploadStatus upload={upload} /> : <Label>{t('photos.attached')}</Label>}
@@ -44,6 +46,7 @@ export function PhotoAttachment({ upload, url, onRemove }: PhotoAttachmentProps)
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  failed: { alignItems: 'flex-start' },
   thumb: { width: 56, height: 56, aspectRatio: 1, borderRadius: radius.md },
   status: { flex: 1, gap: space.xs, marginLeft: space.xs },
 });

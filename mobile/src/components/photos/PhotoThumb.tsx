@@ -35,7 +35,7 @@ export function PhotoThumb({
         style={[styles.thumb, style]}
       >
         <Icon name="image-outline" size={24} tone="muted" />
-        <Picture key={url} source={source} alt="" style={StyleSheet.absoluteFill} />
+        <Picture key={url} source={source} accessibilityLabel="" style={StyleSheet.absoluteFill} />
       </Touchable>
       {open && <PhotoViewer url={url} label={label} onClose={() => setOpen(false)} />}
     </>

@@ -66,7 +66,7 @@ export function PhotoViewer({ url, label, onClose }: PhotoViewerProps): ReactEle
             >
               <Picture
                 source={source}
-                alt={label}
+                accessibilityLabel={label}
                 contentFit="contain"
                 allowDownscaling={false}
                 onLoad={(event) => setLoaded(event.source)}

@@ -3,6 +3,8 @@ export const houses = {
   picker: {
     title: 'Your houses',
     greeting: 'Hello, %{name}',
+    emptyTitle: 'Time to move in',
+    empty: 'One of you creates the house, and everyone else joins with its code.',
     switch: '%{house}, switch house',
     unread: { one: '%{count} new', other: '%{count} new' },
     youOwe: 'you owe',
@@ -15,7 +17,7 @@ export const houses = {
   },
   fields: {
     name: 'House name',
-    namePlaceholder: 'Flat 3',
+    namePlaceholder: 'For example, Flat 3',
     currency: 'Currency',
     currencyHint: 'It is fixed after the first expense, payment or bill.',
     address: 'Address (optional)',
@@ -28,6 +30,7 @@ export const houses = {
   join: {
     submit: 'Join house',
     title: 'Invitation',
+    deadLink: 'This invite no longer works',
     signedOutTitle: 'You are invited to a house',
     signedOut:
       'Housemates use Evenhouse to split expenses, take turns with chores and keep track of bills.',

@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { isRefusal } from '../../api/client';
 import { useInvitePreview } from '../../api/housesApi';
 import { InvitationCard } from '../../components/houses/InvitationCard';
 import { Button } from '../../components/ui/Button';
@@ -34,6 +35,8 @@ function ForVisitor({ code }: { code: string }): ReactElement {
 }
 
 function ForUser({ code }: { code: string }): ReactElement {
+  const navigation = useAppNavigation();
+  const invite = useInvitePreview(code);
   const [accepted, setAccepted] = useState(false);
   useEffect(() => {
     void pendingInvite().then((pending) => {
@@ -41,8 +44,20 @@ function ForUser({ code }: { code: string }): ReactElement {
       return forgetPendingInvite();
     });
   }, [code]);
+
+  if (isRefusal(invite.error)) {
+    return (
+      <EmptyState
+        icon="unlink-outline"
+        tone="warning"
+        title={t('houses.join.deadLink')}
+        message={invite.error.message}
+        action={{ label: t('houses.picker.join'), onPress: () => navigation.replace('JoinHouse') }}
+      />
+    );
+  }
   return (
-    <Loaded query={useInvitePreview(code)}>
+    <Loaded query={invite}>
       {(preview) => <InvitationCard code={code} preview={preview} accepted={accepted} />}
     </Loaded>
   );
