@@ -11,4 +11,4 @@ export interface RouteDefinition {
 }
 
 /** An area's screens. One that is named in `TABS` becomes a tab of Home. */
-export type Routes<Params> = { [Name in keyof Params]?: RouteDefinition };
+export type Routes<Params> = Record<keyof Params, RouteDefinition>;

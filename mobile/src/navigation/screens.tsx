@@ -37,9 +37,8 @@ function entry<Name>(name: Name, route: RouteDefinition, gated: boolean): Screen
 }
 
 // Home stands behind one gate for all of its tabs.
-export const tabScreens: ScreenEntry<TabName>[] = TABS.flatMap((name) => {
+export const tabScreens: ScreenEntry<TabName>[] = TABS.map((name) => {
   const route = routes[name];
-  if (!route) return [];
   // Side by side, so that a tab does not wait for one download after another.
   const load = async (): Promise<ComponentType> =>
     (await Promise.all([route.load(), LongList.preload()]))[0];
