@@ -13,6 +13,13 @@ import { categoryColors } from './statsLook';
 
 const HEIGHT = 168;
 
+/** Keeps the axis's figures short in a currency such as the rupiah. */
+function unitFor(top: number): number {
+  let unit = 1;
+  while (top / unit >= 100_000) unit *= 1000;
+  return unit;
+}
+
 export function BarChart({
   months,
   categories,
@@ -27,6 +34,9 @@ export function BarChart({
   }));
   const heights = months.map((_, index) => sum(layers.map(({ values }) => values[index] ?? 0)));
   const ticks = axisTicks(Math.max(...heights)).reverse();
+  const top = Math.max(...ticks);
+  const major = 10 ** currencyDigits(house.currency);
+  const unit = unitFor(top / major);
   const spoken = months.map((month, index) => {
     const total = sum(categories.map(({ monthlyMinor }) => monthlyMinor[index] ?? 0));
     return t('common.fieldValue', { label: formatMonth(month), value: money(total) });
@@ -42,7 +52,7 @@ export function BarChart({
       <View style={styles.ticks}>
         {ticks.map((tick) => (
           <Label key={tick} variant="caption" tone="muted" numeric allowFontScaling={false}>
-            {formatNumber(tick / 10 ** currencyDigits(house.currency))}
+            {formatNumber(tick / major / unit)}
           </Label>
         ))}
       </View>
@@ -53,7 +63,7 @@ export function BarChart({
           ))}
         </View>
         <View>
-          <StackedBars height={HEIGHT} top={Math.max(...ticks)} layers={layers} />
+          <StackedBars height={HEIGHT} top={top} layers={layers} />
         </View>
         <View style={styles.months}>
           {months.map((month) => (
@@ -69,6 +79,11 @@ export function BarChart({
             </Label>
           ))}
         </View>
+        {unit > 1 && (
+          <Label variant="caption" tone="muted" align="right">
+            {t('stats.axisUnit', { unit: formatNumber(unit) })}
+          </Label>
+        )}
       </View>
     </View>
   );

@@ -22,21 +22,25 @@ export function LegendLine({ onPress, selected, ...line }: LegendLineProps): Rea
   const { money } = useHouse();
   const content = (
     <>
-      <View style={[styles.swatch, { backgroundColor: line.color }]} />
-      <View style={styles.name}>
-        <Label variant="smallStrong">{line.name}</Label>
-        {line.caption ? (
-          <Label variant="caption" tone="muted" numeric>
-            {line.caption}
-          </Label>
-        ) : null}
+      <View style={[styles.half, styles.named]}>
+        <View style={[styles.swatch, { backgroundColor: line.color }]} />
+        <View style={styles.name}>
+          <Label variant="smallStrong">{line.name}</Label>
+          {line.caption ? (
+            <Label variant="caption" tone="muted" numeric>
+              {line.caption}
+            </Label>
+          ) : null}
+        </View>
       </View>
-      <Label variant="smallStrong" numeric>
-        {money(line.minor)}
-      </Label>
-      <Label variant="small" tone="muted" numeric align="right" style={styles.part}>
-        {line.part > 0 ? formatPercent(line.part) : ''}
-      </Label>
+      <View style={styles.half}>
+        <Label variant="smallStrong" numeric>
+          {money(line.minor)}
+        </Label>
+        <Label variant="small" tone="muted" numeric align="right" style={styles.part}>
+          {line.part > 0 ? formatPercent(line.part) : ''}
+        </Label>
+      </View>
     </>
   );
   if (!onPress) return <View style={styles.line}>{content}</View>;
@@ -69,6 +73,8 @@ const createStyles = ({ colors, radius, size, space }: Theme) =>
     target: { minHeight: size.target },
     selected: { backgroundColor: colors.neutral.soft },
     swatch: { width: 12, height: 12, borderRadius: 4 },
-    name: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
+    half: { flexDirection: 'row', alignItems: 'center', gap: space.sm, maxWidth: '100%' },
+    named: { flexGrow: 1 },
+    name: { flexShrink: 1 },
     part: { minWidth: 38 },
   });

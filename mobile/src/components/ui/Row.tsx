@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radius, space, type Tone } from '../../theme';
+import { useStyles, type Theme, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Label } from './Label';
@@ -39,6 +39,7 @@ export interface RowProps {
 }
 
 function RowContent(row: RowProps): ReactElement {
+  const styles = useStyles(createStyles);
   const { title, subtitle, icon, destructive, struck, value, valueCaption, valueTone } = row;
   const chevron = row.onPress && !destructive && row.trailing === undefined && !row.action;
   return (
@@ -81,6 +82,7 @@ function RowContent(row: RowProps): ReactElement {
 }
 
 export function Row(row: RowProps): ReactElement {
+  const styles = useStyles(createStyles);
   const { control, action, onPress } = row;
   const body = [styles.body, !!control && styles.afterControl, !!action && styles.beforeAction];
   return (
@@ -107,33 +109,35 @@ export function Row(row: RowProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  body: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    minHeight: 56,
-    paddingHorizontal: space.lg,
-    paddingVertical: 10,
-    borderRadius: radius.card,
-    // The card clips whatever is outside the row, a focus ring included.
-    outlineOffset: -2,
-  },
-  afterControl: { paddingLeft: space.xs },
-  beforeAction: { paddingRight: space.sm },
-  // A value too wide to stand beside the title moves under it, so an amount is never cut.
-  middle: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: space.sm,
-  },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 88, gap: 1 },
-  struck: { textDecorationLine: 'line-through' },
-  value: { marginLeft: 'auto', maxWidth: '100%' },
-  control: { paddingLeft: space.sm },
-  action: { flexDirection: 'row', alignItems: 'center', maxWidth: '50%', paddingRight: space.md },
-});
+const createStyles = ({ gutter, radius, space }: Theme) =>
+  StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center' },
+    body: {
+      flex: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      // Tighter on a narrow phone, as the gutter is.
+      gap: gutter / 2,
+      paddingHorizontal: gutter / 2 + space.xs,
+      minHeight: 56,
+      paddingVertical: 10,
+      borderRadius: radius.card,
+      // The card clips whatever is outside the row, a focus ring included.
+      outlineOffset: -2,
+    },
+    afterControl: { paddingLeft: space.xs },
+    beforeAction: { paddingRight: space.sm },
+    // A value too wide to stand beside the title moves under it, so an amount is never cut.
+    middle: {
+      flex: 1,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      columnGap: space.sm,
+    },
+    text: { flexGrow: 1, flexShrink: 1, flexBasis: 88, gap: 1 },
+    struck: { textDecorationLine: 'line-through' },
+    value: { marginLeft: 'auto', maxWidth: '100%' },
+    control: { paddingLeft: space.sm },
+    action: { flexDirection: 'row', alignItems: 'center', maxWidth: '50%', paddingRight: space.md },
+  });

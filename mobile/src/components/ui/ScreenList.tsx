@@ -41,6 +41,7 @@ interface ScreenListProps<Item> {
   add?: AddButtonProps;
   /** In place of refetching `query` alone. */
   onRefresh?: () => unknown;
+  onStartReached?: () => void;
 }
 
 // These lists are newest first: a new row must push the others down, not hide above them.
@@ -68,6 +69,7 @@ export function ScreenList<Item>({
   empty,
   add,
   onRefresh = query.refetch,
+  onStartReached,
 }: ScreenListProps<Item>): ReactElement {
   const styles = useStyles(createStyles);
   const padding = useContentPadding(!!add);
@@ -104,6 +106,7 @@ export function ScreenList<Item>({
         maintainVisibleContentPosition={STAY_AT_OFFSET}
         contentContainerStyle={padding}
         refreshControl={refreshControl}
+        onStartReached={onStartReached}
         onEndReachedThreshold={1.5}
         onEndReached={() => {
           if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage?.();

@@ -23,6 +23,7 @@ export const stats = {
   byCategory: 'By category',
   byMember: 'Each person’s share',
   barChart: 'Bar chart of spending by month. %{values}',
+  axisUnit: 'Scale × %{unit}',
   pieChart: 'Pie chart of each person’s share, listed below',
   onlyCategory: 'Tap a category to see it alone.',
   before: 'before: %{amount}',
