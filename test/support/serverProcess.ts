@@ -1,13 +1,13 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
-import root from '../../package.json' with { type: 'json' };
 import { fromRoot } from '../../scripts/paths';
 
-const [, ...START_ARGUMENTS] = root.scripts.start.split(' ');
-
-/** Runs Node as `npm start` does, or with other arguments, until the process logs its port. */
-export async function startServerProcess(env: Record<string, string>, args = START_ARGUMENTS) {
+/** Runs the built server, or another script, until the process logs its port. */
+export async function startServerProcess(
+  env: Record<string, string>,
+  args = ['backend/dist/index.js'],
+) {
   const child = spawn(process.execPath, args, {
     cwd: fromRoot(''),
     env: { ...process.env, HOST: '127.0.0.1', PORT: '0', ...env },

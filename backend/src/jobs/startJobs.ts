@@ -9,6 +9,8 @@ import { allTasks } from './tasks/index';
 
 const WORKERS = 3;
 const RESTART_DELAY_MS = 1000;
+// The next run is the retry, and a backlog of mail must not hold up the reminder sweep.
+const CRON_OPTIONS = { maxAttempts: 1, priority: -1 };
 
 function startRunner(app: App, pgPool: pg.Pool): Promise<Runner> {
   return run({
@@ -27,7 +29,7 @@ function startRunner(app: App, pgPool: pg.Pool): Promise<Runner> {
     ),
     parsedCronItems: parseCronItems(
       allTasks.flatMap(({ name, cron }) =>
-        cron ? [{ task: name, match: cron, options: { maxAttempts: 1 } }] : [],
+        cron ? [{ task: name, match: cron, options: CRON_OPTIONS }] : [],
       ),
     ),
   });
