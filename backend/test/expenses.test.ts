@@ -1,3 +1,4 @@
+import { payBill, undoBillPayment } from '@evenhouse/core/contracts/bills';
 import {
   createExpense,
   deleteExpense,
@@ -11,6 +12,7 @@ import { listHistory } from '@evenhouse/core/contracts/history';
 import { listNotifications } from '@evenhouse/core/contracts/notifications';
 import { MAX_AMOUNT_MINOR } from '@evenhouse/core/money/limits';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { addBill } from './support/schedules';
 import { expenseBody, netsSeenBy, spend } from './support/expenses';
 import { startTestServer, type TestServer, type TestUser } from './support/server';
 
@@ -214,6 +216,21 @@ describe('changing an expense', () => {
 
     await Promise.all([ana.call(restoreExpense, { params }), ana.call(restoreExpense, { params })]);
     expect(await netsSeenBy(ana)).toEqual([1000, -1000, 0]);
+  });
+
+  it('restores the expense of a bill only while that bill is paid and has no other', async () => {
+    const [ana] = await threeHousemates();
+    const bill = await addBill(ana);
+    const onBill = { params: { id: bill.id } };
+    const payAndSplit = () =>
+      ana.call(payBill, { ...onBill, body: { paidBy: ana.id, split: true } });
+    const { expenseId } = await payAndSplit();
+    const restore = () => ana.call(restoreExpense, { params: { id: String(expenseId) } });
+
+    await ana.call(undoBillPayment, onBill);
+    await expect(restore()).rejects.toMatchObject({ code: 'expense_bill_unpaid' });
+    await payAndSplit();
+    await expect(restore()).rejects.toMatchObject({ code: 'expense_bill_split_again' });
   });
 
   it('keeps who did what, with the old and new values', async () => {

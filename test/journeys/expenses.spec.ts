@@ -189,3 +189,21 @@ test('a refused expense stops counting, and can be fixed', async ({ server, open
   await expect.poll(() => netsSeenBy(ana)).toEqual([450, -450, 0]);
   await expect(expenseRow(page, 'Soap')).toHaveCount(1);
 });
+
+test('a queued expense that is sent while it is being edited still takes the edit', async ({
+  server,
+  open,
+}) => {
+  const { house, ana } = await flat(server);
+  const page = await open(ana, { house });
+  await startExpense(page, '9', 'Soap');
+  await page.context().setOffline(true);
+  await press(page, 'Save');
+  await expenseRow(page, 'Soap').click();
+  await field(page, 'Amount').fill('12');
+
+  await page.context().setOffline(false);
+  await expect.poll(() => netsSeenBy(ana)).toEqual([600, -300, -300]);
+  await press(page, 'Save');
+  await expect.poll(() => netsSeenBy(ana)).toEqual([800, -400, -400]);
+});

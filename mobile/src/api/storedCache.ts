@@ -10,7 +10,7 @@ const FORMAT = 1;
 const MAX_CHARACTERS = 600_000;
 const SAVE_DELAY_MS = 250;
 
-function firstPageOnly(data: unknown): unknown {
+export function firstPageOnly(data: unknown): unknown {
   const { pages, pageParams } = (data ?? {}) as Partial<InfiniteData<unknown>>;
   return pages && pageParams
     ? { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) }
@@ -20,7 +20,7 @@ function firstPageOnly(data: unknown): unknown {
 /** What was on screen most recently is kept first. */
 function serializeCache(): string {
   const { queries } = dehydrate(queryClient, {
-    shouldDehydrateQuery: ({ state }) => state.data !== undefined,
+    shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.passing,
     serializeData: firstPageOnly,
   });
   let room = MAX_CHARACTERS;

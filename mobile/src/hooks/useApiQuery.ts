@@ -6,10 +6,18 @@ import { useInHouse } from './useInHouse';
 
 export type ApiQuery<E extends Endpoint> = UseQueryResult<ResponseOf<E>>;
 
+const SEARCH_KEPT_MS = 60_000;
+
+export const SEARCH_OPTIONS = {
+  placeholderData: keepPreviousData,
+  gcTime: SEARCH_KEPT_MS,
+  meta: { passing: true },
+};
+
 export interface QueryOptions {
   enabled?: boolean;
-  /** Shows the last answer while one for a changed input loads, as in a search. */
-  keepPrevious?: boolean;
+  /** Shows the last answer while the next loads, and is left out of the offline copy. */
+  search?: boolean;
 }
 
 export function useApiQuery<E extends Endpoint>(
@@ -17,7 +25,7 @@ export function useApiQuery<E extends Endpoint>(
   given?: CallInput<E>,
   {
     enabled = true,
-    keepPrevious,
+    search,
     initialData,
   }: QueryOptions & { initialData?: () => ResponseOf<E> | undefined } = {},
 ): ApiQuery<E> {
@@ -29,6 +37,6 @@ export function useApiQuery<E extends Endpoint>(
     enabled: enabled && hasHouse(input),
     initialData,
     initialDataUpdatedAt: 0,
-    placeholderData: keepPrevious ? keepPreviousData : undefined,
+    ...(search && SEARCH_OPTIONS),
   });
 }

@@ -5,11 +5,10 @@ import { t } from '../../locales';
 import { space } from '../../theme';
 import { PhotoField } from '../photos/PhotoField';
 import { AmountField } from '../ui/AmountField';
-import { Button } from '../ui/Button';
 import { DateField } from '../ui/DateField';
+import { FormFooter } from '../ui/FormFooter';
 import { Group } from '../ui/Group';
 import { MemberPicker } from '../ui/MemberPicker';
-import { Notice } from '../ui/Notice';
 import { OptionPicker } from '../ui/OptionPicker';
 import { Screen } from '../ui/Screen';
 import { TextField } from '../ui/TextField';
@@ -33,23 +32,11 @@ export function ExpenseForm({ form, isNew, notice }: ExpenseFormProps): ReactEle
   const [uploading, setUploading] = useState(false);
   const { values, people } = form;
 
-  const footer = (
-    <>
-      <Notice message={form.error} />
-      <Button
-        label={t('common.save')}
-        loading={form.submitting}
-        disabled={uploading}
-        onPress={form.submit}
-      />
-    </>
-  );
-
   return (
     <Screen
       title={t(isNew ? 'expenses.editor.newTitle' : 'expenses.editor.editTitle')}
       eyebrow={house.name}
-      footer={footer}
+      footer={<FormFooter form={form} disabled={uploading} />}
     >
       {notice}
       <Group form>

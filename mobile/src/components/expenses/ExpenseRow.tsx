@@ -27,16 +27,19 @@ interface ExpenseRowProps {
   expense: ExpenseValues;
   /** The house's, unless a queued expense was typed before that changed. */
   currency?: string;
+  /** The server refused it, so it moves no balance. */
+  refused?: boolean;
   onPress: () => void;
 }
 
-export function ExpenseRow({ expense, currency, onPress }: ExpenseRowProps): ReactElement {
+export function ExpenseRow({ expense, currency, refused, onPress }: ExpenseRowProps): ReactElement {
   const { house, me, nameOf } = useHouse();
   const money = (minor: number): string =>
     formatMoney(minor, currency ?? house.currency, currentLocale());
   const { refund, payerId } = expense;
   const isPayer = payerId === me.userId;
-  const effect = effectOn(me.userId, expense);
+  const effect = refused ? 0 : effectOn(me.userId, expense);
+  const meaning = refused ? 'notCounted' : meaningOf(effect, refund, isPayer);
   return (
     <Row
       {...lookOf(expense)}
@@ -46,7 +49,7 @@ export function ExpenseRow({ expense, currency, onPress }: ExpenseRowProps): Rea
         name: nameOf(payerId),
       })}
       value={money(signOf(expense) * expense.amountMinor)}
-      valueCaption={t(`expenses.row.${meaningOf(effect, refund, isPayer)}`, {
+      valueCaption={t(`expenses.row.${meaning}`, {
         amount: money(Math.abs(effect)),
       })}
       captionTone={effect === 0 ? 'muted' : effect > 0 ? 'brand' : 'danger'}

@@ -15,7 +15,12 @@ export function FeedRow({ entry }: { entry: FeedEntry }): ReactElement {
       : navigation.navigate('ExpenseDetail', { expenseId: entry.expense.id });
   return (
     <>
-      <ExpenseRow expense={entry.expense} currency={entry.item?.payload.currency} onPress={open} />
+      <ExpenseRow
+        expense={entry.expense}
+        currency={entry.item?.payload.currency}
+        refused={entry.item?.status === 'refused'}
+        onPress={open}
+      />
       {entry.item && entry.item.status !== 'sent' && (
         <View style={styles.state}>
           <PendingState item={entry.item} onEdit={open} />

@@ -158,7 +158,7 @@ const styles = StyleSheet.create({
     gap: space.md,
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 120,
+    flexBasis: 112,
   },
   name: { flex: 1 },
   amount: { width: 124 },

@@ -32,14 +32,16 @@ export function useDescribeChanges(): (before: ExpenseValues, after: ExpenseValu
         return t(replaces ? 'expenses.history.anotherPhoto' : 'expenses.history.aPhoto');
       },
     };
-    const fields = changedFields(before, after)
+    const changed = changedFields(before, after);
+    const fields = changed
       .filter((field) => field !== 'shares')
       .map((field) => ({
         label: t(`expenses.fields.${field}`),
         from: texts[field](before),
         to: texts[field](after),
       }));
-    const shares = members
+    // Shares that only follow a new amount would bury that change under a line for each person.
+    const shares = (changed.includes('shares') ? members : [])
       .map(({ userId }) => ({
         label: nameOf(userId),
         from: shareText(before, userId),

@@ -42,6 +42,7 @@ export const expenses = {
     getBack: 'you get %{amount}',
     passOn: 'you pass on %{amount}',
     onlyYou: 'just yours',
+    notCounted: 'not counted',
     notInvolved: 'not involved',
   },
   editor: {

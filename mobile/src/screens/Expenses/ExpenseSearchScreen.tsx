@@ -33,8 +33,8 @@ export function ExpenseSearchScreen(): ReactElement {
   const navigation = useAppNavigation();
   const [text, setText] = useState('');
   const [query, setQuery] = useState<ExpenseFilter>({});
-  const matches = useApiList(listExpenses, { query }, { keepPrevious: true });
-  const { data: total } = useApiQuery(sumExpenses, { query }, { keepPrevious: true });
+  const matches = useApiList(listExpenses, { query }, { search: true });
+  const { data: total } = useApiQuery(sumExpenses, { query }, { search: true });
 
   useEffect(() => {
     const q = text.trim() || undefined;

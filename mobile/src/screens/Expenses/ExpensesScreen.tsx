@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { BalanceCard } from '../../components/expenses/BalanceCard';
 import { FeedRow } from '../../components/expenses/FeedRow';
 import { useExpenseFeed, type FeedEntry } from '../../components/expenses/useExpenseFeed';
@@ -9,15 +9,29 @@ import { ScreenList } from '../../components/ui/ScreenList';
 import { formatMonth, t } from '../../locales';
 import { useAppNavigation } from '../../navigation';
 
+const EDITOR_FETCH_DELAY_MS = 1000;
+
 const keyOf = (entry: FeedEntry): string => entry.key;
 
 function sectionOf({ item, expense }: FeedEntry): string {
   return item?.status === 'refused' ? t('expenses.refusedSection') : formatMonth(expense.date);
 }
 
+/** Once the list is up, so that "+" opens at once. After a failure, opening it fetches it again. */
+function useEditorFetchedAhead(): void {
+  useEffect(() => {
+    const timer = setTimeout(
+      () => import('./ExpenseEditorScreen').catch(() => undefined),
+      EDITOR_FETCH_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, []);
+}
+
 export function ExpensesScreen(): ReactElement {
   const navigation = useAppNavigation();
   const { list, entries, netMinor, refresh } = useExpenseFeed();
+  useEditorFetchedAhead();
   return (
     <TabScreen
       title={t('common.tabs.Expenses')}
@@ -41,6 +55,7 @@ export function ExpensesScreen(): ReactElement {
         header={<BalanceCard netMinor={netMinor} />}
         empty={<FirstSteps />}
         add={{ label: t('expenses.add'), onPress: () => navigation.navigate('ExpenseEditor') }}
+        onStartReached={list.dropLaterPages}
         onRefresh={refresh}
       />
     </TabScreen>
