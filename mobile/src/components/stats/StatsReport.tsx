@@ -3,12 +3,14 @@ import { useState, type ReactElement } from 'react';
 import { useStats } from '../../api/statsApi';
 import { useHouse } from '../../hooks/useHouse';
 import { t } from '../../locales';
+import { SyncStatus } from '../sync/SyncStatus';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { NotLoaded } from '../ui/Loaded';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
+import { ScrollBody } from '../ui/ScrollBody';
 import { CategoryCard } from './CategoryCard';
 import { MemberCard } from './MemberCard';
 import { PeriodPicker } from './PeriodPicker';
@@ -37,7 +39,7 @@ export function StatsReport(): ReactElement {
       <Screen
         title={t('stats.title')}
         eyebrow={house.name}
-        onRefresh={query.refetch}
+        scroll={false}
         actions={
           stats && (
             <Button
@@ -51,27 +53,30 @@ export function StatsReport(): ReactElement {
           )
         }
       >
-        <PeriodPicker value={period} thisMonth={thisMonth} onChange={setPeriod} />
-        {!query.data && <NotLoaded query={query} skeleton={<StatsSkeleton />} />}
-        {query.data && !stats && (
-          <EmptyState
-            icon="bar-chart-outline"
-            title={t('stats.emptyTitle')}
-            message={t('stats.emptyMessage')}
-          />
-        )}
-        {stats && (
-          <>
-            <Card>
-              <Totals stats={stats} />
-            </Card>
-            <CategoryCard stats={stats} />
-            <MemberCard stats={stats} />
-          </>
-        )}
-        {amounts.some((minor) => minor < 0) && (
-          <Notice tone="neutral" message={t('stats.belowZero')} />
-        )}
+        <SyncStatus />
+        <ScrollBody onRefresh={query.refetch}>
+          <PeriodPicker value={period} thisMonth={thisMonth} onChange={setPeriod} />
+          {!query.data && <NotLoaded query={query} skeleton={<StatsSkeleton />} />}
+          {query.data && !stats && (
+            <EmptyState
+              icon="bar-chart-outline"
+              title={t('stats.emptyTitle')}
+              message={t('stats.emptyMessage')}
+            />
+          )}
+          {stats && (
+            <>
+              <Card>
+                <Totals stats={stats} />
+              </Card>
+              <CategoryCard stats={stats} />
+              <MemberCard stats={stats} />
+            </>
+          )}
+          {amounts.some((minor) => minor < 0) && (
+            <Notice tone="neutral" message={t('stats.belowZero')} />
+          )}
+        </ScrollBody>
       </Screen>
       {sharing && <Poster {...sharing} onDone={() => setSharing(null)} />}
     </>

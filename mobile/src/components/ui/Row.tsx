@@ -38,15 +38,19 @@ export interface RowProps {
   checked?: boolean;
 }
 
+/** More characters than the narrowest column holds in a few lines. */
+const WORDY = 56;
+
 function RowContent(row: RowProps): ReactElement {
   const styles = useStyles(createStyles);
   const { title, subtitle, icon, destructive, struck, value, valueCaption, valueTone } = row;
+  const wordy = title.length + (subtitle?.length ?? 0) > WORDY;
   const chevron = row.onPress && !destructive && row.trailing === undefined && !row.action;
   return (
     <>
       {icon ? <IconTile name={icon} tone={destructive ? 'danger' : row.tone} /> : row.leading}
       <View style={styles.middle}>
-        <View style={styles.text}>
+        <View style={[styles.text, wordy && styles.wordy]}>
           <Label
             variant="strong"
             tone={destructive ? 'danger' : struck ? 'muted' : undefined}
@@ -136,6 +140,7 @@ const createStyles = ({ gutter, radius, space }: Theme) =>
       columnGap: space.sm,
     },
     text: { flexGrow: 1, flexShrink: 1, flexBasis: 88, gap: 1 },
+    wordy: { flexBasis: 140 },
     struck: { textDecorationLine: 'line-through' },
     value: { marginLeft: 'auto', maxWidth: '100%' },
     control: { paddingLeft: space.sm },

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useContent } from '../../api/contentApi';
 import { ContentCard } from '../../components/discover/ContentCard';
 import { useOpenContent } from '../../components/discover/useOpenContent';
+import { SyncStatus } from '../../components/sync/SyncStatus';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Label } from '../../components/ui/Label';
 import { Screen } from '../../components/ui/Screen';
@@ -17,6 +18,7 @@ export function DiscoverScreen(): ReactElement {
   const open = useOpenContent();
   return (
     <Screen title={t('discover.title')} scroll={false}>
+      <SyncStatus />
       <ScreenList
         cards
         query={content}
