@@ -25,7 +25,7 @@ test('a receipt survives a failed upload, and a housemate opens it', async ({ se
   const housemate = await open(ben, { house });
   await expenseRow(housemate, 'Lamp').click();
   await housemate.getByRole('button', { name: /photo/i }).click();
-  const photo = housemate.getByRole('dialog').getByRole('img');
+  const photo = housemate.getByRole('img', { name: 'Photo of Lamp' });
   await expect(photo).toHaveJSProperty('naturalWidth', 1600);
   await press(housemate, 'Zoom in');
   await expect(photo).toHaveJSProperty('width', 975);

@@ -7,8 +7,8 @@ import { saveInviteCode } from '../models/houses';
 import { findInviteTarget, type InviteCode } from '../models/invites';
 import type { HouseTx } from './writeHouse';
 
-// No two of these are mistaken for each other: no 0 or O, 1, I or L, 2 or Z, 5 or S, 8 or B, U.
-const ALPHABET = 'ACDEFGHJKMNPQRTVWXY34679';
+// Nothing that is easily misread: no 0 or O, 1, I or L, 2 or Z, 5 or S, 8 or B, U or V.
+const ALPHABET = 'ACDEFGHJKMNPQRTWXY34679';
 
 // A house's code is typed. A personal one hands over a balance, and travels only in a link.
 const LENGTHS = { house: 6, personal: 20 };
