@@ -23,11 +23,7 @@ export interface QueryOptions {
 export function useApiQuery<E extends Endpoint>(
   endpoint: E,
   given?: CallInput<E>,
-  {
-    enabled = true,
-    search,
-    initialData,
-  }: QueryOptions & { initialData?: () => ResponseOf<E> | undefined } = {},
+  { enabled = true, search }: QueryOptions = {},
 ): ApiQuery<E> {
   const { inHouse, hasHouse } = useInHouse(endpoint);
   const input = inHouse(given);
@@ -35,8 +31,6 @@ export function useApiQuery<E extends Endpoint>(
     queryKey: queryKeyOf(endpoint, input),
     queryFn: () => callApi(endpoint, input),
     enabled: enabled && hasHouse(input),
-    initialData,
-    initialDataUpdatedAt: 0,
     ...(search && SEARCH_OPTIONS),
   });
 }
