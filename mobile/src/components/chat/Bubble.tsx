@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useHouse } from '../../hooks/useHouse';
 import { formatTime, t } from '../../locales';
 import { useStyles, type Theme } from '../../theme';
@@ -9,6 +9,8 @@ import { Label } from '../ui/Label';
 import { Touchable } from '../ui/Touchable';
 import type { ChatEntry } from './chatRows';
 import { LinkedText, splitLinks } from './LinkedText';
+
+const TIME_CHARACTER_WIDTH = 7;
 
 interface BubbleProps {
   entry: ChatEntry;
@@ -23,6 +25,9 @@ export function Bubble({ entry, isMine, onOptions }: BubbleProps): ReactElement 
   const time = formatTime(entry.sentAt);
   const text = deleted ? t('chat.deleted') : entry.text;
   const parts = useMemo(() => splitLinks(text), [text]);
+  // The time sits in the corner, and the last line ends in a blank that keeps the text clear of it.
+  const timeWidth =
+    (time.length + 1) * TIME_CHARACTER_WIDTH * Math.min(useWindowDimensions().fontScale, 2);
 
   const isFilled = isMine && !deleted && !unsent;
   const shape = [
@@ -34,13 +39,13 @@ export function Bubble({ entry, isMine, onOptions }: BubbleProps): ReactElement 
   ];
   const words = (
     <View style={[styles.words, !!photoUrl && styles.underPhoto]}>
-      {text ? (
-        <LinkedText
-          parts={parts}
-          tone={deleted ? 'muted' : undefined}
-          style={[styles.text, isFilled && styles.onFilled, deleted && styles.italic]}
-        />
-      ) : null}
+      <LinkedText
+        parts={parts}
+        tone={deleted ? 'muted' : undefined}
+        style={[isFilled && styles.onFilled, deleted && styles.italic]}
+      >
+        <View style={{ width: timeWidth, height: 1 }} />
+      </LinkedText>
       <Label
         variant="caption"
         tone="muted"
@@ -108,19 +113,10 @@ const createStyles = ({ colors, radius, size, space }: Theme) =>
     unsent: { backgroundColor: colors.brand.soft, borderColor: colors.brand.fill },
     hollow: { backgroundColor: 'transparent', borderColor: colors.inputBorder },
     photo: { padding: 3, paddingBottom: 0 },
-    // The time shares the last line of a short message and drops below a long one.
-    words: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      alignItems: 'flex-end',
-      columnGap: space.sm,
-      paddingHorizontal: space.md,
-      paddingVertical: 10,
-    },
+    words: { paddingHorizontal: space.md, paddingVertical: 10 },
     underPhoto: { maxWidth: 226, paddingVertical: 6 },
-    text: { maxWidth: '100%' },
     italic: { fontStyle: 'italic' },
-    time: { marginLeft: 'auto', fontWeight: '400' },
+    time: { position: 'absolute', right: space.md, bottom: 7, fontWeight: '400' },
     onFilled: { color: colors.onPrimary },
     options: { alignSelf: 'center' },
   });

@@ -26,7 +26,11 @@ function linkProps(url: string): object {
     : { onPress: () => Linking.openURL(url).catch(toastError) };
 }
 
-export function LinkedText({ parts, ...label }: LabelProps & { parts: TextPart[] }): ReactElement {
+export function LinkedText({
+  parts,
+  children,
+  ...label
+}: LabelProps & { parts: TextPart[] }): ReactElement {
   return (
     <Label {...label}>
       {parts.map(({ text, url }, index) =>
@@ -38,6 +42,7 @@ export function LinkedText({ parts, ...label }: LabelProps & { parts: TextPart[]
           text
         ),
       )}
+      {children}
     </Label>
   );
 }

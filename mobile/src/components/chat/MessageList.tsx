@@ -1,22 +1,18 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
-import { Platform, StyleSheet, View, type NativeScrollEvent } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { t } from '../../locales';
 import { useStyles, type Theme } from '../../theme';
 import { IconButton } from '../ui/IconButton';
+import { LongList } from '../ui/LongList';
 import type { ChatEntry, ChatRow } from './chatRows';
 import { HistoryEdge } from './HistoryEdge';
 import { MessageOptions } from './MessageOptions';
 import { MessageRow } from './MessageRow';
+import { useFollowLatest } from './useFollowLatest';
 import type { OlderMessages } from './useThread';
 
-/** Within this share of a screen from the end, the list follows new messages. */
-const FOLLOW_THRESHOLD = 0.25;
-const HOLD_PLACE = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: FOLLOW_THRESHOLD,
-  animateAutoScrollToBottom: false,
-};
+const HOLD_PLACE = { startRenderingFromBottom: true };
 
 interface MessageListProps {
   rows: ChatRow[];
@@ -24,10 +20,6 @@ interface MessageListProps {
   unreadCount: number;
   isAtLatest: boolean;
   onAtLatest: (isAtLatest: boolean) => void;
-}
-
-function isNearEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): boolean {
-  return contentSize.height - contentOffset.y <= layoutMeasurement.height * (1 + FOLLOW_THRESHOLD);
 }
 
 export function MessageList({
@@ -45,14 +37,16 @@ export function MessageList({
     [],
   );
 
-  const justWritten = rows.at(-1)?.entry.unsent && rows.at(-1)?.key;
+  const latest = rows.at(-1);
+  const { goToLatest, keepUp, onScroll } = useFollowLatest(list, latest?.key, onAtLatest);
+  const justWritten = latest?.entry.unsent && latest.key;
   useEffect(() => {
-    if (justWritten) list.current?.scrollToEnd({ animated: false });
-  }, [justWritten]);
+    if (justWritten) goToLatest();
+  }, [justWritten, goToLatest]);
 
   return (
-    <View style={styles.fill}>
-      <FlashList
+    <View style={styles.frame} onLayout={keepUp}>
+      <LongList
         ref={list}
         data={rows}
         renderItem={renderRow}
@@ -64,7 +58,8 @@ export function MessageList({
         maintainVisibleContentPosition={HOLD_PLACE}
         onStartReached={older.load}
         onStartReachedThreshold={1}
-        onScroll={({ nativeEvent }) => onAtLatest(isNearEnd(nativeEvent))}
+        onScroll={onScroll}
+        onContentSizeChange={keepUp}
         // On the web any scroll counts as a drag, and a new message would take the focus away.
         keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
         keyboardShouldPersistTaps="handled"
@@ -78,7 +73,7 @@ export function MessageList({
             tone="brand"
             label={t('chat.toLatest')}
             badge={unreadCount}
-            onPress={() => list.current?.scrollToEnd({ animated: false })}
+            onPress={goToLatest}
           />
         </View>
       )}
@@ -89,7 +84,12 @@ export function MessageList({
 
 const createStyles = ({ colors, gutter, radius, shadow, space }: Theme) =>
   StyleSheet.create({
-    fill: { flex: 1 },
+    frame: {
+      flex: 1,
+      marginTop: space.xs,
+      borderTopWidth: StyleSheet.hairlineWidth,
+      borderTopColor: colors.divider,
+    },
     content: { paddingHorizontal: gutter - space.sm },
     toLatest: {
       position: 'absolute',

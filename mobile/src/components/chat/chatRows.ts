@@ -41,7 +41,7 @@ export function chatRows(
     ...messages,
     ...outbox.map(queuedEntry).filter((entry) => !sent.has(keyOf(entry))),
   ];
-  return entries.map((entry, index) => {
+  const rows = entries.map((entry, index) => {
     const previous = entries[index - 1];
     const day = previous && dayOf(previous) === dayOf(entry) ? undefined : dayOf(entry);
     const isFirstUnread = entry.id === firstUnreadId;
@@ -56,4 +56,6 @@ export function chatRows(
       startsGroup: !follows || !!day || isFirstUnread,
     };
   });
+  // A row's headings depend on the message before it, and must not change when that one loads.
+  return (messages[0]?.seq ?? 1) > 1 ? rows.slice(1) : rows;
 }

@@ -1,11 +1,13 @@
 import type { AppNotification } from '@evenhouse/core/contracts/notifications';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { markSeen } from '../../api/notificationsApi';
 import { formatAgo, t } from '../../locales';
 import { useCurrentHouse } from '../../stores/currentHouse';
+import { space } from '../../theme';
+import { Badge } from '../ui/Badge';
 import { Label } from '../ui/Label';
 import { Row } from '../ui/Row';
-import { Badge } from '../ui/Badge';
 import { CATEGORY_LOOKS } from './categories';
 import { openNotice } from './openNotice';
 
@@ -26,12 +28,25 @@ export function InboxRow({ notification }: { notification: AppNotification }): R
       tone={read ? 'neutral' : tone}
       title={title}
       subtitle={body}
-      trailing={read ? undefined : <Badge label={t('inbox.unread')} />}
+      trailing={null}
       onPress={open}
     >
-      <Label variant="caption" tone="muted">
-        {isElsewhere ? t('inbox.houseAndTime', { house: houseName, time }) : time}
-      </Label>
+      <View style={styles.when}>
+        {!read && <Badge label={t('inbox.unread')} />}
+        <Label variant="caption" tone="muted">
+          {isElsewhere ? t('inbox.houseAndTime', { house: houseName, time }) : time}
+        </Label>
+      </View>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  when: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    paddingTop: 2,
+  },
+});

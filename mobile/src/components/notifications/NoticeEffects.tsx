@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { refetchNotifications, savePushToken } from '../../api/notificationsApi';
 import { onSocketEvent } from '../../api/socket';
@@ -50,7 +50,8 @@ function usePush(): void {
   }, [push, permission, register]);
 }
 
-function UserNotices(): null {
+/** Shows the signed-in user's notices while the app runs, and opens those that are tapped. */
+export function NoticeEffects(): null {
   useNoticeNavigation();
   usePush();
 
@@ -65,20 +66,13 @@ function UserNotices(): null {
     return () => void listening.then((stop) => stop());
   }, []);
 
-  return null;
-}
-
-/** Shows the signed-in user's notices while the app runs, and opens those that are tapped. */
-export function NoticeEffects(): ReactElement | null {
-  const userId = useSession((session) => session.user?.id);
-
   useEffect(
     () =>
       useSession.subscribe((now, before) => {
-        if (before.user && now.user?.id !== before.user.id) void clearNotices();
+        if (now.user?.id !== before.user?.id) void clearNotices();
       }),
     [],
   );
 
-  return userId ? <UserNotices key={userId} /> : null;
+  return null;
 }

@@ -4,7 +4,7 @@ export const inbox = {
   unread: 'New',
   emptyTitle: 'All caught up',
   emptyMessage:
-    'When a housemate adds an expense, ticks off a to-do or it is your turn, you will see it here.',
+    'When a housemate adds an expense, checks off a to-do or it is your turn, you will see it here.',
   chooseNotices: 'Choose notifications',
   houseAndTime: '%{house} · %{time}',
   channelName: 'House activity and reminders',
@@ -13,7 +13,7 @@ export const inbox = {
     chore: 'Chores',
     choreHint: 'When it is your turn',
     todo: 'To-dos',
-    todoHint: 'Ticked off, or assigned to you',
+    todoHint: 'Checked off, or assigned to you',
     bill: 'Bills',
     billHint: 'Coming due, or overdue',
     chat: 'Chat',
