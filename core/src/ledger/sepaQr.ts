@@ -1,5 +1,6 @@
 import { friendlyFormatIBAN, isSEPACountry } from 'ibantools';
 import { toDecimalString } from '../money/formatMoney';
+import { byteLength } from '../text/byteLength';
 
 const MAX_SEPA_CENTS = 99_999_999_999;
 
@@ -14,7 +15,7 @@ interface BankTransfer {
 // Fields are told apart by line and measured in bytes, and banks refuse emoji in them.
 function field(text: string, maxBytes: number): string {
   const letters = [...text.replace(/[^\p{L}\p{M}\p{N}\p{P}+]+/gu, ' ').trim()];
-  while (new TextEncoder().encode(letters.join('')).length > maxBytes) letters.pop();
+  while (byteLength(letters.join('')) > maxBytes) letters.pop();
   return letters.join('');
 }
 

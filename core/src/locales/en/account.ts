@@ -13,7 +13,6 @@ export const account = {
     social_unavailable: '%{provider} cannot be reached. Try again, or use your e-mail.',
     social_without_email: '%{provider} did not share an e-mail address, and Evenhouse needs one.',
   },
-  notices: {},
   mail: {
     code: {
       subject: '%{code} is your Evenhouse code',

@@ -29,5 +29,4 @@ export const balances = {
       body: 'Please send the %{amount} when you get a moment.',
     },
   },
-  mail: {},
 };

@@ -15,5 +15,4 @@ export const bills = {
     bill_overdue: { title: 'Bill overdue: %{name}', body: '%{amount} was due on %{date}.' },
     bill_paid: { title: 'Bill paid: %{name}', body: '%{payer} paid %{amount}.' },
   },
-  mail: {},
 };

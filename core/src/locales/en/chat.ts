@@ -9,5 +9,4 @@ export const chat = {
     message: { title: '%{actor}', body: '%{text}' },
     message_photo: { title: '%{actor}', body: 'Sent a photo' },
   },
-  mail: {},
 };

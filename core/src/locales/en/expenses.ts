@@ -43,5 +43,4 @@ export const expenses = {
       body: 'You get %{share} of %{amount} back.',
     },
   },
-  mail: {},
 };

@@ -21,7 +21,6 @@ export const houses = {
     admin_needs_account: 'Only someone with an account can be an admin.',
     member_has_account: 'That member has an account of their own.',
   },
-  notices: {},
   mail: {
     invite: {
       subject: '%{sender} invited you to %{house} on Evenhouse',

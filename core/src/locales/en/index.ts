@@ -1,3 +1,4 @@
+import { mergeAreas } from '../mergeAreas';
 import { account } from './account';
 import { balances } from './balances';
 import { bills } from './bills';
@@ -11,47 +12,21 @@ import { photos } from './photos';
 import { premium } from './premium';
 import { todos } from './todos';
 
-/** Text that app and server share: errors by code, notices by kind, and mail. */
+/** Text that app and server share. */
 export const en = {
   people: common.people,
-  errors: {
-    ...common.errors,
-    ...account.errors,
-    ...photos.errors,
-    ...houses.errors,
-    ...expenses.errors,
-    ...balances.errors,
-    ...imports.errors,
-    ...todos.errors,
-    ...chat.errors,
-    ...chores.errors,
-    ...bills.errors,
-    ...premium.errors,
-  },
-  notices: {
-    ...account.notices,
-    ...photos.notices,
-    ...houses.notices,
-    ...expenses.notices,
-    ...balances.notices,
-    ...imports.notices,
-    ...todos.notices,
-    ...chat.notices,
-    ...chores.notices,
-    ...bills.notices,
-    ...premium.notices,
-  },
-  mail: {
-    ...account.mail,
-    ...photos.mail,
-    ...houses.mail,
-    ...expenses.mail,
-    ...balances.mail,
-    ...imports.mail,
-    ...todos.mail,
-    ...chat.mail,
-    ...chores.mail,
-    ...bills.mail,
-    ...premium.mail,
-  },
+  ...mergeAreas(
+    common,
+    account,
+    photos,
+    houses,
+    expenses,
+    balances,
+    imports,
+    todos,
+    chat,
+    chores,
+    bills,
+    premium,
+  ),
 };

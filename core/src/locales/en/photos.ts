@@ -4,6 +4,4 @@ export const photos = {
     too_many_pixels: 'That picture is too big. The limit is %{megapixels} megapixels.',
     photo_not_found: 'That photo is no longer available. Add it again.',
   },
-  notices: {},
-  mail: {},
 };

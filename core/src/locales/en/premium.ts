@@ -10,6 +10,4 @@ export const premium = {
     invalid_link: 'Enter a link that starts with http:// or https://.',
     body_or_link_required: 'Give the item a text or a link.',
   },
-  notices: {},
-  mail: {},
 };

@@ -6,5 +6,4 @@ export const todos = {
     todo_done: { title: '%{actor} checked off a to-do', body: '%{text}' },
     todo_assigned: { title: '%{actor} gave you a to-do', body: '%{text}' },
   },
-  mail: {},
 };
