@@ -1,0 +1,36 @@
+export const stats = {
+  title: 'Gráficos',
+  period: 'Periodo',
+  monthsShort: { one: '%{count} mes', other: '%{count} meses' },
+  range: '%{from} – %{to}',
+  earlier: 'Periodo anterior',
+  later: 'Periodo siguiente',
+  total: 'La casa gastó',
+  monthlyAverage: '%{amount} al mes de media',
+  more: {
+    one: '%{amount} (%{percent}) más que el mes anterior',
+    other: '%{amount} (%{percent}) más que los %{count} meses anteriores',
+  },
+  less: {
+    one: '%{amount} (%{percent}) menos que el mes anterior',
+    other: '%{amount} (%{percent}) menos que los %{count} meses anteriores',
+  },
+  same: { one: 'Igual que el mes anterior', other: 'Igual que los %{count} meses anteriores' },
+  nothingBefore: {
+    one: 'No hay gastos del mes anterior para comparar',
+    other: 'No hay gastos de los %{count} meses anteriores para comparar',
+  },
+  byCategory: 'Por categoría',
+  byMember: 'La parte de cada persona',
+  barChart: 'Gráfico de barras del gasto por mes. %{values}',
+  axisUnit: 'Escala × %{unit}',
+  pieChart: 'Gráfico circular de la parte de cada persona, detallada debajo',
+  onlyCategory: 'Toca una categoría para verla por separado.',
+  before: 'antes: %{amount}',
+  belowZero:
+    'Los reembolsos dejan algunos totales en negativo. Salen en la lista, pero no en el gráfico.',
+  emptyTitle: 'Sin gastos en este periodo',
+  emptyMessage: 'Elige otro periodo, o añade un gasto y aparecerá aquí.',
+  madeWith: 'Hecho con Evenhouse',
+  shareFailed: 'No se pudo compartir la imagen. Vuelve a intentarlo.',
+};

@@ -1,0 +1,12 @@
+export const sync = {
+  offline: 'Sin conexión · sincronizado %{ago}',
+  slow: 'Actualizando · sincronizado %{ago}',
+  needsConnection: 'Para esto necesitas conexión. Vuelve a intentarlo cuando la tengas.',
+  storageFull: 'No se pudo guardar porque no queda espacio en este dispositivo.',
+  pending: 'En espera',
+  refused: 'No se envió: %{reason}',
+  discarded: 'Descartado',
+  stranded: 'Sin enviar',
+  untitled: 'Elemento sin enviar',
+  otherHouse: 'Elegir otra casa',
+};

@@ -1,0 +1,21 @@
+export const todos = {
+  quickAdd: 'Añadir pendiente',
+  addWithDetails: 'Añadir con persona o fecha',
+  open: 'Por hacer',
+  completed: 'Completados',
+  emptyTitle: 'Nada pendiente',
+  emptyMessage:
+    '¿Se acabó el jabón? ¿Hay que cambiar una bombilla? Anótalo arriba y cualquiera podrá tacharlo.',
+  forYou: 'Para ti',
+  forName: 'Para %{name}',
+  doneByYou: 'Lo hiciste tú, %{ago}',
+  doneByName: 'Lo hizo %{name}, %{ago}',
+  newTitle: 'Nuevo pendiente',
+  editTitle: 'Editar pendiente',
+  text: 'Qué hay que hacer',
+  assignee: 'Quién',
+  anyone: 'Cualquiera',
+  dueDate: 'Fecha límite',
+  delete: 'Eliminar pendiente',
+  deleted: 'Pendiente eliminado',
+};

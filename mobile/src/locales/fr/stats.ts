@@ -1,0 +1,36 @@
+export const stats = {
+  title: 'Stats',
+  period: 'Période',
+  monthsShort: { one: '%{count} mois', other: '%{count} mois' },
+  range: '%{from} – %{to}',
+  earlier: 'Période précédente',
+  later: 'Période suivante',
+  total: 'La coloc a dépensé',
+  monthlyAverage: '%{amount} par mois en moyenne',
+  more: {
+    one: '%{amount} (%{percent}) de plus que le mois précédent',
+    other: '%{amount} (%{percent}) de plus que les %{count} mois précédents',
+  },
+  less: {
+    one: '%{amount} (%{percent}) de moins que le mois précédent',
+    other: '%{amount} (%{percent}) de moins que les %{count} mois précédents',
+  },
+  same: { one: 'Autant que le mois précédent', other: 'Autant que les %{count} mois précédents' },
+  nothingBefore: {
+    one: 'Aucune dépense à comparer le mois précédent',
+    other: 'Aucune dépense à comparer sur les %{count} mois précédents',
+  },
+  byCategory: 'Par catégorie',
+  byMember: 'Part par personne',
+  barChart: 'Diagramme en barres des dépenses par mois. %{values}',
+  axisUnit: 'Échelle × %{unit}',
+  pieChart: 'Diagramme circulaire de la part de chaque personne, détaillée ci-dessous',
+  onlyCategory: 'Touche une catégorie pour l’afficher seule.',
+  before: 'avant : %{amount}',
+  belowZero:
+    'Des remboursements rendent certains totaux négatifs. Ceux-ci figurent dans la liste, mais pas sur le graphique.',
+  emptyTitle: 'Aucune dépense sur cette période',
+  emptyMessage: 'Choisis une autre période, ou ajoute une dépense pour la voir ici.',
+  madeWith: 'Créé avec Evenhouse',
+  shareFailed: 'Impossible de partager l’image. Réessaie.',
+};

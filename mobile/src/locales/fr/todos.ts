@@ -1,0 +1,21 @@
+export const todos = {
+  quickAdd: 'Ajouter une tâche',
+  addWithDetails: 'Ajouter avec une personne ou une date',
+  open: 'À faire',
+  completed: 'Terminées',
+  emptyTitle: 'Rien à faire',
+  emptyMessage:
+    'Plus de savon ? Une ampoule à changer ? Note-le ci-dessus, et tout le monde pourra le cocher.',
+  forYou: 'Pour toi',
+  forName: 'Pour %{name}',
+  doneByYou: 'Fait par toi, %{ago}',
+  doneByName: 'Fait par %{name}, %{ago}',
+  newTitle: 'Nouvelle tâche',
+  editTitle: 'Modifier la tâche',
+  text: 'Ce qu’il faut faire',
+  assignee: 'Qui',
+  anyone: 'N’importe qui',
+  dueDate: 'Échéance',
+  delete: 'Supprimer la tâche',
+  deleted: 'Tâche supprimée',
+};
