@@ -27,6 +27,10 @@
       * {
         scrollbar-width: thin;
       }
+      :where(:focus-visible) {
+        outline: 2px solid light-dark(#1d4ed8, #7db6fb);
+        outline-offset: -2px;
+      }
     </style>
   </head>
   <body>

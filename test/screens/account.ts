@@ -1,7 +1,5 @@
 import type { Page } from '@playwright/test';
-import type { TourScreen } from '../support/tour';
-
-const press = (name: string) => (page: Page) => page.getByRole('button', { name }).click();
+import { tap, type TourScreen } from '../support/tour';
 
 function fillIn(values: Record<string, string>) {
   return async (page: Page) => {
@@ -35,14 +33,14 @@ export const screens: TourScreen[] = [
     name: 'profile photo',
     as: 'maya',
     path: '/settings',
-    reach: press('Change profile photo'),
+    reach: tap('Change profile photo'),
     shows: 'Choose from library',
   },
   {
     name: 'name',
     as: 'maya',
     path: '/settings',
-    reach: press('Change name'),
+    reach: tap('Change name'),
     shows: 'What your housemates call you.',
   },
   { name: 'change e-mail', as: 'maya', path: '/settings/email', shows: 'New e-mail' },

@@ -1,7 +1,4 @@
-import type { Page } from '@playwright/test';
-import type { TourScreen } from '../support/tour';
-
-const tap = (name: string | RegExp) => (page: Page) => page.getByRole('button', { name }).click();
+import { tap, type TourScreen } from '../support/tour';
 
 export const screens: TourScreen[] = [
   { name: 'wheel', as: 'maya', path: '/chores', shows: 'Take out the bins' },

@@ -1,7 +1,5 @@
-import type { Page } from '@playwright/test';
-import type { TourScreen } from '../support/tour';
+import { tap, type TourScreen } from '../support/tour';
 
-const tap = (name: string) => (page: Page) => page.getByRole('button', { name }).click();
 const link: TourScreen['path'] = ({ house }) => `/join/${house.inviteCode}`;
 
 export const screens: TourScreen[] = [

@@ -7,7 +7,7 @@ import { withWebServer } from './webServer';
 /** Opens the app in a browser context of its own, signed in as `user`, or signed out for null. */
 export type Open = (
   user: TestUser | null,
-  options?: PhoneOptions & { path?: string },
+  options?: PhoneOptions & { path?: string; prepare?: (page: Page) => Promise<void> },
 ) => Promise<Page>;
 
 interface Fixtures {
@@ -31,13 +31,14 @@ export const test = base.extend<Fixtures>({
 
   open: async ({ browser, server, consoleProblems }, use, testInfo) => {
     const phones: BrowserContext[] = [];
-    await use(async (user, { path = '/', ...options } = {}) => {
+    await use(async (user, { path = '/', prepare, ...options } = {}) => {
       const phone = await newPhone(browser, server.url, user, options);
       phones.push(phone);
       watchConsole(phone, consoleProblems);
       const now = server.clock.now();
       if (Math.abs(now.getTime() - Date.now()) > 1000) await phone.clock.setSystemTime(now);
       const page = await phone.newPage();
+      await prepare?.(page);
       await page.goto(path);
       return page;
     });

@@ -1,20 +1,43 @@
 import { readdirSync } from 'node:fs';
-import type { BrowserContextOptions, Page } from '@playwright/test';
-import type { TestServer } from '../../backend/test/support/server';
+import type { BrowserContextOptions, Page, Route } from '@playwright/test';
+import type { TestServer, TestUser } from '../../backend/test/support/server';
 import { addSample } from '../../dev/sample/index';
 import type { Sample } from '../../dev/sample/sample';
 import { expect, test as journey } from './journey';
 import { withWebServer } from './webServer';
 
+const HOUSE_LISTS = /\/api\/houses\/[^/]+\/(?!members)/;
+
+interface Visitor {
+  user: TestUser | null;
+  house?: { id: string };
+}
+
 /** How to reach one screen. All share the sample house, so `reach` opens things and saves none. */
 export interface TourScreen {
   name: string;
-  /** Null for someone who is signed out. */
-  as: keyof Sample['people'] | 'newcomer' | null;
-  path: string | ((sample: Sample) => string | Promise<string>);
+  /** Null for someone who is signed out; a function for a member of another house. */
+  as: keyof Sample['people'] | 'newcomer' | null | ((server: TestServer) => Promise<Visitor>);
+  path: string | ((sample: Sample, server: TestServer) => string | Promise<string>);
+  /** Answers the requests for a house's lists in place of the server. */
+  lists?: (route: Route) => unknown;
   reach?: (page: Page, sample: Sample) => Promise<unknown>;
   /** Text that is there once the screen has loaded. */
   shows: string | RegExp;
+}
+
+export function tap(name: string | RegExp): (page: Page) => Promise<void> {
+  return (page) => page.getByRole('button', { name }).first().click();
+}
+
+async function visitorFor(
+  { as }: TourScreen,
+  sample: Sample,
+  server: TestServer,
+): Promise<Visitor> {
+  if (typeof as === 'function') return as(server);
+  if (as === 'newcomer') return { user: sample.newcomer };
+  return as ? { user: sample.people[as], house: sample.house } : { user: null };
 }
 
 /** Every entry of every file in test/screens/, named `<area>-<name>`. */
@@ -31,7 +54,7 @@ export async function allScreens(): Promise<TourScreen[]> {
 }
 
 /** Waits until the page has stopped changing and its fonts and pictures are in. */
-async function settle(page: Page): Promise<void> {
+export async function settle(page: Page): Promise<void> {
   await page.evaluate(async () => {
     let before;
     do {
@@ -54,7 +77,12 @@ export async function inBothThemes(
 }
 
 export const test = journey.extend<
-  { visit: (screen: TourScreen, options?: BrowserContextOptions) => Promise<Page> },
+  {
+    visit: (
+      screen: TourScreen,
+      options?: BrowserContextOptions & { textScale?: number },
+    ) => Promise<Page>;
+  },
   { furnished: { server: TestServer; sample: Sample } }
 >({
   furnished: [
@@ -62,12 +90,18 @@ export const test = journey.extend<
     { scope: 'worker' },
   ],
   server: ({ furnished }, use) => use(furnished.server),
-  visit: ({ furnished: { sample }, open }, use) =>
-    use(async ({ as, path, reach, shows }, options) => {
-      const housemate = as && as !== 'newcomer' ? sample.people[as] : null;
-      const page = await open(as === 'newcomer' ? sample.newcomer : housemate, {
-        house: housemate ? sample.house : undefined,
-        path: typeof path === 'string' ? path : await path(sample),
+  visit: ({ furnished: { sample, server }, open }, use) =>
+    use(async (screen, { textScale = 1, ...options } = {}) => {
+      const { path, lists, reach, shows } = screen;
+      const { user, house } = await visitorFor(screen, sample, server);
+      const page = await open(user, {
+        house,
+        prepare: async (blank) => {
+          if (lists) await blank.route(HOUSE_LISTS, lists);
+          const browser = await blank.context().newCDPSession(blank);
+          await browser.send('Page.setFontSizes', { fontSizes: { standard: 16 * textScale } });
+        },
+        path: typeof path === 'string' ? path : await path(sample, server),
         reducedMotion: 'reduce',
         ...options,
       });

@@ -1,5 +1,5 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useKeyboardOpen } from './useKeyboardOpen';
+import { useKeyboardOpen } from './useKeyboard';
 
 /** The room that the phone's home bar needs; none while the keyboard covers it. */
 export function useHomeBarSpace(): number {

@@ -5,7 +5,7 @@ import { Dock } from '../components/home/Dock';
 import { HouseGate } from '../components/sync/HouseGate';
 import { BottomSpaceContext } from '../components/ui/bottomSpace';
 import { useToasts } from '../components/ui/toast';
-import { useKeyboardOpen } from '../hooks/useKeyboardOpen';
+import { useKeyboardOpen } from '../hooks/useKeyboard';
 import { t, useLanguage } from '../locales';
 import type { TabParams } from './index';
 import { sceneLayout } from './Scene';

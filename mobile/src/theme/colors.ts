@@ -22,6 +22,7 @@ export interface Colors extends Record<Tone, ToneColors> {
   scrim: string;
   text: string;
   muted: string;
+  placeholder: string;
   primary: string;
   onPrimary: string;
   destructive: string;
@@ -51,6 +52,7 @@ export const lightColors: Colors = {
   scrim: 'rgba(12, 28, 20, 0.45)',
   text: '#1A1C21',
   muted: '#525C66',
+  placeholder: '#6D7781',
   primary: '#15803D',
   onPrimary: '#FFFFFF',
   destructive: '#C62222',
@@ -83,6 +85,7 @@ export const darkColors: Colors = {
   scrim: 'rgba(0, 0, 0, 0.62)',
   text: '#FFFFFF',
   muted: '#AEB9C0',
+  placeholder: '#8793A0',
   primary: '#4ADE80',
   onPrimary: '#06240F',
   destructive: '#F87171',

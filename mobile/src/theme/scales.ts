@@ -13,6 +13,9 @@ export const size = {
   column: 480,
 } as const;
 
+/** How far text follows the user's text size. Titles start large, so they stop sooner. */
+export const growth = { text: 2, title: 1.5, display: 1.2 } as const;
+
 export const type = {
   display: { fontSize: 34, lineHeight: 41, fontWeight: '800', letterSpacing: -0.8 },
   title: { fontSize: 22, lineHeight: 28, fontWeight: '800', letterSpacing: -0.4 },

@@ -2,13 +2,18 @@ import { createContext, useContext, useMemo, type ReactElement, type ReactNode }
 import { useColorScheme, useWindowDimensions } from 'react-native';
 import { usePreferences } from '../stores/preferences';
 import { darkColors, lightColors, type Colors } from './colors';
-import { radius, size, space, type } from './scales';
+import { growth, radius, size, space, type } from './scales';
+import { useFontScale } from './textSize';
 
 export interface Theme {
   dark: boolean;
   colors: Colors;
   /** The margin at a screen's sides. */
   gutter: number;
+  /** The user's text size, from 1 to 2. A width that must hold text is multiplied by it. */
+  textScale: number;
+  /** Text is too large to share a line with a button. */
+  largeText: boolean;
   /** Values for `boxShadow`. */
   shadow: { card: string; floating: string };
   space: typeof space;
@@ -18,12 +23,16 @@ export interface Theme {
 }
 
 const NARROW_PHONE = 360;
+const LARGE_TEXT = 1.3;
 
-function buildTheme(dark: boolean, narrow: boolean): Theme {
+function buildTheme(dark: boolean, narrow: boolean, textScale: number): Theme {
+  const largeText = textScale >= LARGE_TEXT;
   return {
     dark,
     colors: dark ? darkColors : lightColors,
-    gutter: narrow ? space.lg : space.xl,
+    gutter: narrow || largeText ? space.lg : space.xl,
+    textScale,
+    largeText,
     shadow: {
       card: `0 6px 20px rgba(34, 197, 94, ${dark ? 0.05 : 0.1})`,
       floating: `0 8px 24px ${dark ? 'rgba(0, 0, 0, 0.45)' : 'rgba(16, 84, 44, 0.18)'}`,
@@ -35,14 +44,15 @@ function buildTheme(dark: boolean, narrow: boolean): Theme {
   };
 }
 
-const ThemeContext = createContext(buildTheme(false, false));
+const ThemeContext = createContext(buildTheme(false, false, 1));
 
 export function ThemeProvider({ children }: { children: ReactNode }): ReactElement {
   const chosen = usePreferences((preferences) => preferences.theme);
   const system = useColorScheme();
   const dark = (chosen === 'system' ? system : chosen) === 'dark';
   const narrow = useWindowDimensions().width < NARROW_PHONE;
-  const theme = useMemo(() => buildTheme(dark, narrow), [dark, narrow]);
+  const textScale = Math.min(Math.max(useFontScale(), 1), growth.text);
+  const theme = useMemo(() => buildTheme(dark, narrow, textScale), [dark, narrow, textScale]);
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 

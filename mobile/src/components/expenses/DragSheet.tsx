@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHomeBarSpace } from '../../hooks/useHomeBarSpace';
 import { space, useStyles, type Theme } from '../../theme';
 import { ModalLayer } from '../ui/ModalLayer';
+import { Overlays } from '../ui/Overlays';
 
 interface DragSheetProps {
   label: string;
@@ -58,6 +59,7 @@ export function DragSheet({ label, header, children, onClose }: DragSheetProps):
           </BottomSheetScrollView>
         </BottomSheet>
       </GestureHandlerRootView>
+      <Overlays />
     </ModalLayer>
   );
 }

@@ -35,7 +35,7 @@ export function SplitSheet({ draft, context, onChange, onClose }: SplitSheetProp
   const header = (
     <View style={styles.header}>
       <View style={styles.titles}>
-        <Label variant="title" level={2} maxFontSizeMultiplier={1.4}>
+        <Label variant="title" level={2}>
           {t('expenses.fields.shares')}
         </Label>
         <Label

@@ -63,6 +63,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.card,
   },
-  badge: { top: -5, left: 14 },
+  badge: { top: -6, left: 17 },
   label: { fontSize: 11, fontWeight: '600' },
 });

@@ -2,7 +2,7 @@ import { currencySymbol, toAmountText } from '@evenhouse/core/money/formatMoney'
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { currentLocale } from '../../locales';
-import { space } from '../../theme';
+import { growth, space } from '../../theme';
 import { Label } from './Label';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -24,6 +24,7 @@ export function AmountField({ currency, large, ...field }: AmountFieldProps): Re
           {currencySymbol(currency, currentLocale())}
         </Label>
       }
+      maxFontSizeMultiplier={large ? growth.display : growth.text}
       inputStyle={[styles.amount, large && styles.large]}
       {...field}
     />

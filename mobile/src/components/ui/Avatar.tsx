@@ -41,7 +41,7 @@ export function Avatar({
       {former ? (
         <Icon name="person" size={size / 2} tone="muted" />
       ) : (
-        <Label variant="strong" allowFontScaling={false} style={letters}>
+        <Label variant="strong" maxFontSizeMultiplier={1} style={letters}>
           {initialsOf(name)}
         </Label>
       )}

@@ -1,8 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../theme';
+import { AboveKeyboard } from './AboveKeyboard';
 
 const START = { x: 0, y: 0 };
 const END = { x: 1, y: 1 };
@@ -18,9 +19,7 @@ export function Backdrop({ children }: { children?: ReactNode }): ReactElement {
       end={END}
       style={[styles.fill, { backgroundColor: backdrop[1] }]}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: top }]}>
-        {children}
-      </KeyboardAvoidingView>
+      <AboveKeyboard style={{ paddingTop: top }}>{children}</AboveKeyboard>
     </LinearGradient>
   );
 }

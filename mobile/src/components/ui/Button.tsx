@@ -23,9 +23,16 @@ export interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-function paint(colors: Colors, variant: Variant, tone: Tone): { ground?: string; ink: string } {
+function paint(
+  colors: Colors,
+  variant: Variant,
+  tone: Tone,
+  compact?: boolean,
+): { ground?: string; ink: string } {
   if (variant === 'plain') return { ink: colors[tone].text };
-  if (variant === 'tinted') return { ground: colors[tone].soft, ink: colors[tone].text };
+  // A full-width one stands on the backdrop, where mint would vanish and grey would look disabled.
+  if (variant === 'tinted')
+    return { ground: compact ? colors[tone].soft : colors.card, ink: colors[tone].text };
   if (tone === 'danger') return { ground: colors.destructive, ink: colors.onDestructive };
   return { ground: tone === 'brand' ? colors.primary : colors[tone].text, ink: colors.onPrimary };
 }
@@ -43,8 +50,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
-  const { ground, ink } = paint(colors, variant, tone);
-  // A mint button would vanish on the mint backdrop without an edge.
+  const { ground, ink } = paint(colors, variant, tone, compact);
   const borderColor = variant === 'tinted' ? `${colors[tone].fill}4D` : 'transparent';
   return (
     <Touchable

@@ -19,9 +19,7 @@ interface CodeFieldProps extends FieldProps {
 function CodeBox(box: { character?: string; focused: boolean; error?: string }): ReactElement {
   return (
     <View style={[useInputBox(box), styles.box]}>
-      <Label variant="title" maxFontSizeMultiplier={1.4}>
-        {box.character}
-      </Label>
+      <Label variant="title">{box.character}</Label>
     </View>
   );
 }

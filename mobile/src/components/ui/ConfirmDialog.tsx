@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Animated, ScrollView, StyleSheet } from 'react-native';
+import { Animated, Platform, ScrollView, StyleSheet } from 'react-native';
 import { useSpring } from '../../hooks/useSpring';
 import { t } from '../../locales';
 import { useStyles, type Theme } from '../../theme';
@@ -7,6 +7,10 @@ import { Button } from './Button';
 import type { Question } from './confirm';
 import { Label } from './Label';
 import { ModalLayer } from './ModalLayer';
+
+// An answer often closes the sheet that asked. When two native modals close at once, iOS dismisses
+// only the upper one, and the other goes on swallowing every touch.
+const IN_PLACE = Platform.OS === 'ios';
 
 export function ConfirmDialog({
   title,
@@ -19,7 +23,7 @@ export function ConfirmDialog({
   const styles = useStyles(createStyles);
   const scale = useSpring(1, 0.94);
   return (
-    <ModalLayer label={title} onClose={() => answer(false)} style={styles.layer}>
+    <ModalLayer inPlace={IN_PLACE} label={title} onClose={() => answer(false)} style={styles.layer}>
       <Animated.View style={[styles.dialog, { transform: [{ scale }] }]}>
         <ScrollView tabIndex={0} style={styles.scroll} contentContainerStyle={styles.content}>
           <Label variant="title" level={2}>
@@ -55,7 +59,7 @@ const createStyles = ({ colors, radius, shadow, space }: Theme) =>
       backgroundColor: colors.surface,
       boxShadow: shadow.floating,
     },
-    scroll: { outlineStyle: 'solid', outlineWidth: 0 },
+    scroll: { borderRadius: radius.card + space.xs },
     content: { gap: space.sm, padding: space.xl },
     confirm: { marginTop: space.md },
   });

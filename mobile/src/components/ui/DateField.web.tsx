@@ -65,15 +65,14 @@ const styles = StyleSheet.create({
   written: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: 14,
-    paddingRight: 10,
+    paddingHorizontal: 14,
     pointerEvents: 'none',
   },
   clear: { paddingRight: 40 },
   day: { flex: 1 },
 });
 
-const createStyles = ({ colors, dark, type }: Theme): CSSProperties => ({
+const createStyles = ({ colors, dark, textScale, type }: Theme): CSSProperties => ({
   flex: 1,
   width: 0,
   alignSelf: 'stretch',
@@ -83,5 +82,5 @@ const createStyles = ({ colors, dark, type }: Theme): CSSProperties => ({
   background: 'none',
   color: colors.text,
   colorScheme: dark ? 'dark' : 'light',
-  font: `${type.body.fontSize}px -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif`,
+  font: `${type.body.fontSize * textScale}px -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif`,
 });

@@ -1,6 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { useStyles, useTheme, type Theme, type Tone, type TypeVariant } from '../../theme';
+import {
+  atUsersSize,
+  growth,
+  useStyles,
+  useTheme,
+  type Theme,
+  type Tone,
+  type TypeVariant,
+} from '../../theme';
 import { inkOf } from '../../theme/colors';
 
 export interface LabelProps extends TextProps {
@@ -13,6 +21,8 @@ export interface LabelProps extends TextProps {
   level?: 1 | 2;
 }
 
+const LIMITS: Partial<Record<TypeVariant, number>> = growth;
+
 /** All text is drawn through this. */
 export function Label({
   variant = 'body',
@@ -20,23 +30,28 @@ export function Label({
   numeric,
   align,
   level,
+  maxFontSizeMultiplier,
   style,
   ...text
 }: LabelProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
+  const limit = maxFontSizeMultiplier ?? LIMITS[variant] ?? growth.text;
   return (
     <Text
-      maxFontSizeMultiplier={variant === 'display' ? 1.4 : 2}
+      maxFontSizeMultiplier={limit}
       {...(level && { role: 'heading', 'aria-level': level })}
       {...text}
-      style={[
-        styles[variant],
-        numeric && styles.numeric,
-        align && styles[align],
-        { color: inkOf(colors, tone) },
-        style,
-      ]}
+      style={atUsersSize(
+        [
+          styles[variant],
+          numeric && styles.numeric,
+          align && styles[align],
+          { color: inkOf(colors, tone) },
+          style,
+        ],
+        limit,
+      )}
     />
   );
 }

@@ -113,11 +113,14 @@ export function Row(row: RowProps): ReactElement {
   );
 }
 
-const createStyles = ({ gutter, radius, space }: Theme) =>
+const createStyles = ({ gutter, largeText, radius, space, textScale }: Theme) =>
   StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center' },
+    row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
     body: {
-      flex: 1,
+      flexGrow: 1,
+      flexShrink: 1,
+      // An action that leaves less than this moves to a line of its own.
+      flexBasis: largeText ? '70%' : '36%',
       flexDirection: 'row',
       alignItems: 'center',
       // Tighter on a narrow phone, as the gutter is.
@@ -126,8 +129,6 @@ const createStyles = ({ gutter, radius, space }: Theme) =>
       minHeight: 56,
       paddingVertical: 10,
       borderRadius: radius.card,
-      // The card clips whatever is outside the row, a focus ring included.
-      outlineOffset: -2,
     },
     afterControl: { paddingLeft: space.xs },
     beforeAction: { paddingRight: space.sm },
@@ -139,10 +140,17 @@ const createStyles = ({ gutter, radius, space }: Theme) =>
       alignItems: 'center',
       columnGap: space.sm,
     },
-    text: { flexGrow: 1, flexShrink: 1, flexBasis: 88, gap: 1 },
-    wordy: { flexBasis: 140 },
+    text: { flexGrow: 1, flexShrink: 1, flexBasis: 88 * textScale, gap: 1 },
+    wordy: { flexBasis: 140 * textScale },
     struck: { textDecorationLine: 'line-through' },
     value: { marginLeft: 'auto', maxWidth: '100%' },
     control: { paddingLeft: space.sm },
-    action: { flexDirection: 'row', alignItems: 'center', maxWidth: '50%', paddingRight: space.md },
+    action: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      marginLeft: 'auto',
+      maxWidth: largeText ? '100%' : '50%',
+      paddingRight: space.md,
+      paddingVertical: space.xs,
+    },
   });

@@ -41,7 +41,7 @@ export function ScreenHeader({ title, eyebrow, actions }: ScreenHeaderProps): Re
             {eyebrow}
           </Label>
         ) : null}
-        <Label variant={pushed ? 'title' : 'display'} level={1} maxFontSizeMultiplier={1.4}>
+        <Label variant={pushed ? 'title' : 'display'} level={1}>
           {title}
         </Label>
       </View>

@@ -42,7 +42,7 @@ export function Sheet({
         ]}
       >
         <View style={styles.header}>
-          <Label variant="title" level={2} maxFontSizeMultiplier={1.4} style={styles.fill}>
+          <Label variant="title" level={2} style={styles.fill}>
             {title}
           </Label>
           <IconButton

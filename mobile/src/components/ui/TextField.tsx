@@ -7,7 +7,7 @@ import {
   type TextInputProps,
   type TextStyle,
 } from 'react-native';
-import { useStyles, useTheme, type Theme } from '../../theme';
+import { atUsersSize, growth, useStyles, useTheme, type Theme } from '../../theme';
 import { Field, useInputBox, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
 
@@ -39,6 +39,7 @@ export function TextField({
   const { colors, dark } = useTheme();
   const styles = useStyles(createStyles);
   const [focused, setFocused] = useState(false);
+  const limit = input.maxFontSizeMultiplier ?? growth.text;
   const box = useInputBox({ focused, error });
   return (
     <Field {...{ label, hideLabel, hint, error, style }}>
@@ -47,10 +48,10 @@ export function TextField({
         <TextInput
           aria-label={label}
           aria-invalid={!!error}
-          placeholderTextColor={colors.muted}
+          placeholderTextColor={colors.placeholder}
           selectionColor={colors.brand.fill}
           keyboardAppearance={dark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={limit}
           {...input}
           onChangeText={onChange}
           onFocus={(event) => {
@@ -61,12 +62,15 @@ export function TextField({
             setFocused(false);
             input.onBlur?.(event);
           }}
-          style={[
-            styles.input,
-            !!leading && styles.afterLeading,
-            input.multiline && styles.multiline,
-            inputStyle,
-          ]}
+          style={atUsersSize(
+            [
+              styles.input,
+              !!leading && styles.afterLeading,
+              input.multiline && styles.multiline,
+              inputStyle,
+            ],
+            limit,
+          )}
         />
         {trailing}
       </View>

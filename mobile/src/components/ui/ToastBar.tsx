@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { Animated, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useKeyboardOpen } from '../../hooks/useKeyboardOpen';
+import { useKeyboardOpen } from '../../hooks/useKeyboard';
 import { useSpring } from '../../hooks/useSpring';
 import { t } from '../../locales';
 import { useStyles, type Theme } from '../../theme';
