@@ -1,0 +1,36 @@
+export const stats = {
+  title: 'Statistik',
+  period: 'Zeitraum',
+  monthsShort: { one: '%{count} Mon.', other: '%{count} Mon.' },
+  range: '%{from} – %{to}',
+  earlier: 'Früherer Zeitraum',
+  later: 'Späterer Zeitraum',
+  total: 'Ausgaben der WG',
+  monthlyAverage: 'Im Schnitt %{amount} pro Monat',
+  more: {
+    one: '%{amount} (%{percent}) mehr als im Monat davor',
+    other: '%{amount} (%{percent}) mehr als in den %{count} Monaten davor',
+  },
+  less: {
+    one: '%{amount} (%{percent}) weniger als im Monat davor',
+    other: '%{amount} (%{percent}) weniger als in den %{count} Monaten davor',
+  },
+  same: { one: 'So viel wie im Monat davor', other: 'So viel wie in den %{count} Monaten davor' },
+  nothingBefore: {
+    one: 'Im Monat davor gab es keine Ausgaben zum Vergleich',
+    other: 'In den %{count} Monaten davor gab es keine Ausgaben zum Vergleich',
+  },
+  byCategory: 'Nach Kategorie',
+  byMember: 'Anteil pro Person',
+  barChart: 'Säulendiagramm der Ausgaben pro Monat. %{values}',
+  axisUnit: 'Skala × %{unit}',
+  pieChart: 'Kreisdiagramm der Anteile pro Person, unten aufgelistet',
+  onlyCategory: 'Tippe auf eine Kategorie, um nur sie zu sehen.',
+  before: 'davor: %{amount}',
+  belowZero:
+    'Durch Erstattungen liegen manche Summen unter null. Sie stehen in der Liste, aber nicht im Diagramm.',
+  emptyTitle: 'Keine Ausgaben in diesem Zeitraum',
+  emptyMessage: 'Wähle einen anderen Zeitraum oder trag eine Ausgabe ein.',
+  madeWith: 'Erstellt mit Evenhouse',
+  shareFailed: 'Das Bild ließ sich nicht teilen. Versuch es erneut.',
+};

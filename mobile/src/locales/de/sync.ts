@@ -1,0 +1,12 @@
+export const sync = {
+  offline: 'Offline · Stand: %{ago}',
+  slow: 'Wird aktualisiert · Stand: %{ago}',
+  needsConnection: 'Dafür brauchst du eine Verbindung. Versuch es erneut, wenn du online bist.',
+  storageFull: 'Das ließ sich nicht speichern, weil der Speicher dieses Geräts voll ist.',
+  pending: 'Ausstehend',
+  refused: 'Nicht gesendet: %{reason}',
+  discarded: 'Verworfen',
+  stranded: 'Nicht gesendet',
+  untitled: 'Nicht gesendeter Eintrag',
+  otherHouse: 'Andere WG wählen',
+};

@@ -1,0 +1,31 @@
+export const premium = {
+  title: 'Premium',
+  headline: 'Resmin tamamını gör',
+  pitch: 'Bölüşüm, ev işleri, faturalar ve sohbet her zaman ücretsiz. Ekstralar Premium’da.',
+  benefits: {
+    stats: { title: 'Grafikler ve istatistikler', text: 'Paranın nereye gittiğini gör.' },
+    share: { title: 'Grafiklerini paylaş', text: 'Resim olarak, istediğin uygulamayla.' },
+    photos: { title: 'Fotoğraf ekleri', text: 'Harcamalarda, faturalarda ve sohbette.' },
+    noAds: { title: 'Reklam yok', text: 'Sekmelerin üstündeki reklam kalkar.' },
+  },
+  plans: 'Bir plan seç',
+  packages: {
+    month: { title: 'Aylık', terms: 'Her ay yenilenir', buy: 'Aylık %{price} ile abone ol' },
+    year: { title: 'Yıllık', terms: 'Her yıl yenilenir', buy: 'Yıllık %{price} ile abone ol' },
+    lifetime: { title: 'Ömür boyu', terms: 'Tek ödeme', buy: '%{price} ödeyip satın al' },
+  },
+  cancelAnytime: 'Abonelik, mağaza ayarlarından iptal edene kadar yenilenir.',
+  restore: 'Satın alımları geri yükle',
+  unavailableTitle: 'Satın alma yapılamıyor',
+  unavailable: 'Bu Evenhouse sunucusunu işleten kişi hesabın için Premium’u açabilir.',
+  cancelled: 'Satın alma iptal edildi. Senden ücret alınmadı.',
+  failed: 'Satın alma tamamlanamadı. Tekrar dene veya başka bir ödeme yolu kullan.',
+  nothingToRestore: 'Mağazada geri yüklenecek bir satın alım yok.',
+  restoreFailed: 'Mağazaya ulaşılamadı. Birazdan tekrar dene.',
+  unconfirmed:
+    'Satın alımın mağazaya ulaştı, ama henüz onaylayamadık. Birazdan “Satın alımları geri yükle” seçeneğine dokun; iki kez ödemezsin.',
+  welcome: 'Premium açıldı. Güle güle kullan!',
+  activeHeadline: 'Premium üyesin',
+  activeUntil: '%{date} tarihine kadar geçerli.',
+  activeForGood: 'Bitiş tarihi yok.',
+};
