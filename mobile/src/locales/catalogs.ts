@@ -5,6 +5,10 @@ import { en } from './en';
 export type Catalog = typeof en;
 
 /** English is in the first bundle; a translation is fetched when it is needed. */
-export const catalogs: Partial<Record<Language, () => Promise<Catalog>>> = {
+export const catalogs: Record<Language, () => Promise<Catalog>> = {
   en: async () => en,
+  es: async () => (await import('./es')).es,
+  fr: async () => (await import('./fr')).fr,
+  de: async () => (await import('./de')).de,
+  tr: async () => (await import('./tr')).tr,
 };

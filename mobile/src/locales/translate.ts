@@ -48,7 +48,7 @@ export function currentLocale(): string {
 /** Rejects, and changes nothing, when the translation cannot be fetched. */
 export async function chooseLanguage(choice: LanguageChoice): Promise<void> {
   const language = choice === 'system' ? deviceLanguage() : choice;
-  i18n.store({ [language]: (await catalogs[language]?.()) ?? en });
+  i18n.store({ [language]: await catalogs[language]() });
   i18n.locale = language;
   useActive.setState({ language, locale: localeOf(language) });
   usePreferences.setState({ language: choice });
