@@ -46,4 +46,5 @@ export const screens: TourScreen[] = [
   { name: 'change e-mail', as: 'maya', path: '/settings/email', shows: 'New e-mail' },
   { name: 'change password', as: 'maya', path: '/settings/password', shows: 'New password' },
   { name: 'delete', as: 'maya', path: '/settings/delete-account', shows: 'Your houses' },
+  { name: 'language', as: 'maya', path: '/settings', reach: tap('Language'), shows: 'Deutsch' },
 ];

@@ -1,6 +1,6 @@
 import { csvOf, SPRING_ROWS } from '../../backend/test/support/imports';
 import { chooseCsv } from '../support/files';
-import type { TourScreen } from '../support/tour';
+import { tap, type TourScreen } from '../support/tour';
 
 const EXPORT = csvOf(
   [
@@ -46,4 +46,5 @@ export const screens: TourScreen[] = [
     reach: (page) => chooseCsv(page, EXPORT),
     shows: 'Who is who',
   },
+  { name: 'owed', as: 'jonas', path: '/balances', reach: tap(/ pays? /), shows: 'Forgive' },
 ];

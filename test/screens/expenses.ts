@@ -65,4 +65,14 @@ export const screens: TourScreen[] = [
     shows: 'Last month',
   },
   { name: 'history', as: 'maya', path: '/history', shows: 'Added by' },
+  {
+    name: 'discard',
+    as: 'maya',
+    path: EDITOR,
+    reach: async (page) => {
+      await field(page, 'Amount').fill('5');
+      await press(page, 'Close');
+    },
+    shows: 'Keep editing',
+  },
 ];

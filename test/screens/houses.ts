@@ -30,4 +30,5 @@ export const screens: TourScreen[] = [
   { name: 'editor', as: 'maya', path: '/house/edit', shows: 'House rules' },
   { name: 'invite', as: 'maya', path: '/house/invite', shows: 'SMS' },
   { name: 'delete', as: 'maya', path: '/house/delete', shows: /Open balances|settled up/ },
+  { name: 'picker', as: 'maya', path: '/houses', shows: '5 members' },
 ];

@@ -1,3 +1,5 @@
+import { press } from '../support/controls';
+import { startExpense } from '../support/expenses';
 import type { TourScreen } from '../support/tour';
 import { emptyHouse } from '../support/tourHouses';
 
@@ -45,7 +47,9 @@ export const screens: TourScreen[] = [
     path: '/expenses',
     reach: async (page) => {
       await page.getByText('Thai takeaway').waitFor();
+      await startExpense(page, '12.50', 'Light bulbs');
       await page.context().setOffline(true);
+      await press(page, 'Save');
     },
     shows: 'Offline',
   },

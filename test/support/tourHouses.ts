@@ -1,3 +1,4 @@
+import { saveOwnPaymentDetails } from '@evenhouse/core/contracts/paymentDetails';
 import { randomUUID } from 'node:crypto';
 import { addMember } from '@evenhouse/core/contracts/members';
 import { createTodo } from '@evenhouse/core/contracts/todos';
@@ -52,6 +53,9 @@ export const crowdedHouse = oncePerServer(async (server) => {
     body: { clientId: randomUUID(), displayName: 'Bartholomew Montgomery-Fitzwilliam' },
   });
   await grantPremium(app.db, user.id);
+  await second.call(saveOwnPaymentDetails, {
+    body: { iban: 'MT84 MALT 0110 0001 2345 MTLC AST0 01S' },
+  });
   const everyone = [...house.members, { id: nameOnly.userId }];
   const date = todayIn(house.timeZone, app.clock.now());
   const lastWeek = shiftDay(date, -8);

@@ -12,7 +12,7 @@ export interface Theme {
   gutter: number;
   /** The user's text size, from 1 to 2. A width that must hold text is multiplied by it. */
   textScale: number;
-  /** Text is too large to share a line with a button. */
+  /** Text needs the room of the icons and buttons beside it. */
   largeText: boolean;
   /** Values for `boxShadow`. */
   shadow: { card: string; floating: string };

@@ -45,7 +45,7 @@ function ProviderButton({
   return (
     <>
       <Button
-        variant="tinted"
+        variant="frosted"
         tone="neutral"
         icon={LOGOS[provider.id] ?? 'key-outline'}
         label={t('auth.social.continueWith', { provider: provider.name })}

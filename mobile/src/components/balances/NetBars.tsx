@@ -4,15 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import { useHouse } from '../../hooks/useHouse';
 import { t } from '../../locales';
 import { useAppNavigation } from '../../navigation';
-import { useStyles, type Theme } from '../../theme';
+import { useStyles, useTheme, type Theme } from '../../theme';
 import { Group } from '../ui/Group';
 import { Label } from '../ui/Label';
 import { MemberAvatar } from '../ui/MemberAvatar';
+import { Line } from '../ui/RowText';
+import { textRoom } from '../ui/textRoom';
 import { Touchable } from '../ui/Touchable';
 import { standingOf, toneOf, useSignedMoney } from './netText';
 
 function NetBar({ userId, netMinor, largest }: Net & { largest: number }): ReactElement {
   const styles = useStyles(createStyles);
+  const { type } = useTheme();
   const navigation = useAppNavigation();
   const { me, nameOf, money } = useHouse();
   const signed = useSignedMoney();
@@ -26,14 +29,18 @@ function NetBar({ userId, netMinor, largest }: Net & { largest: number }): React
     >
       <MemberAvatar userId={userId} size={36} />
       <View style={styles.body}>
-        <View style={styles.figures}>
-          <Label variant="strong" style={styles.name}>
+        <Line
+          room={textRoom(name, type.strong.fontSize)}
+          figure={
+            <Label variant="strong" numeric tone={toneOf(netMinor)}>
+              {signed(netMinor)}
+            </Label>
+          }
+        >
+          <Label variant="strong">
             {userId === me.userId ? t('balances.youLabel', { name }) : name}
           </Label>
-          <Label variant="strong" numeric tone={toneOf(netMinor)}>
-            {signed(netMinor)}
-          </Label>
-        </View>
+        </Line>
         <View style={styles.track}>
           {netMinor !== 0 && (
             <View
@@ -74,16 +81,8 @@ const createStyles = ({ colors, radius, space }: Theme) =>
       paddingHorizontal: space.lg,
       paddingVertical: 10,
       borderRadius: radius.card,
-      outlineOffset: -2,
     },
     body: { flex: 1, gap: 6 },
-    figures: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      justifyContent: 'space-between',
-      columnGap: space.sm,
-    },
-    name: { flexShrink: 1 },
     track: { height: 8, borderRadius: 4, backgroundColor: colors.neutral.soft },
     bar: { position: 'absolute', height: 8, minWidth: 3 },
     credit: {

@@ -8,9 +8,9 @@ import { CATEGORY_LOOKS } from '../expenses/categories';
 import { dueText } from '../reminders/dueText';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
+import { isLongAmount } from '../ui/Figure';
 import { Label } from '../ui/Label';
 import { Row } from '../ui/Row';
-import { isLongAmount } from './billText';
 
 export function BillRow({ bill }: { bill: Bill }): ReactElement {
   const navigation = useAppNavigation();

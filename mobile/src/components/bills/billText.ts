@@ -13,8 +13,3 @@ export function reminderText(daysBefore: number): string {
     ? t('bills.remindOnTheDay')
     : t('bills.remindBefore', { count: daysBefore });
 }
-
-/** A longer one would break across lines on a small phone, unless it is given more room. */
-export function isLongAmount(text: string): boolean {
-  return text.length > 11;
-}

@@ -1,8 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useHouse } from '../../hooks/useHouse';
 import { formatTime, t } from '../../locales';
-import { useStyles, type Theme } from '../../theme';
+import { useStyles, useTheme, type Theme } from '../../theme';
 import { PhotoThumb } from '../photos/PhotoThumb';
 import { IconButton } from '../ui/IconButton';
 import { Label } from '../ui/Label';
@@ -26,8 +26,7 @@ export function Bubble({ entry, isMine, onOptions }: BubbleProps): ReactElement 
   const text = deleted ? t('chat.deleted') : entry.text;
   const parts = useMemo(() => splitLinks(text), [text]);
   // The time sits in the corner, and the last line ends in a blank that keeps the text clear of it.
-  const timeWidth =
-    (time.length + 1) * TIME_CHARACTER_WIDTH * Math.min(useWindowDimensions().fontScale, 2);
+  const timeWidth = (time.length + 1) * TIME_CHARACTER_WIDTH * useTheme().textScale;
 
   const isFilled = isMine && !deleted && !unsent;
   const shape = [

@@ -95,7 +95,7 @@ export function WheelSeat({
           <Label
             variant="caption"
             numberOfLines={1}
-            allowFontScaling={false}
+            maxFontSizeMultiplier={1}
             style={[styles.name, { color: ink }]}
           >
             {nameOf(userId).split(' ')[0]}

@@ -67,6 +67,11 @@ const createStyles = ({ colors, radius, shadow, size, space }: Theme) =>
     },
     line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
     ad: { flex: 1, minHeight: size.target + 2, paddingLeft: 6, borderRadius: radius.lg },
-    picture: { width: 34, height: 34, borderRadius: radius.lg - 6 },
+    picture: {
+      width: 34,
+      height: 34,
+      borderRadius: radius.lg - 6,
+      backgroundColor: colors.neutral.soft,
+    },
     text: { flex: 1, paddingLeft: space.xs },
   });

@@ -5,9 +5,9 @@ import { t } from '../../locales';
 import { useAppNavigation } from '../../navigation';
 import { space } from '../../theme';
 import { Button } from '../ui/Button';
+import { Figure } from '../ui/Figure';
 import { Group } from '../ui/Group';
 import { Label } from '../ui/Label';
-import { Figure } from './Figure';
 
 function standingOf(netMinor: number | undefined): 'unknown' | 'even' | 'owed' | 'owing' {
   if (netMinor === undefined) return 'unknown';

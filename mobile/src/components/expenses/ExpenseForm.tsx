@@ -35,7 +35,6 @@ export function ExpenseForm({ form, isNew, notice }: ExpenseFormProps): ReactEle
   return (
     <Screen
       title={t(isNew ? 'expenses.editor.newTitle' : 'expenses.editor.editTitle')}
-      eyebrow={house.name}
       footer={<FormFooter form={form} disabled={uploading} />}
     >
       {notice}

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useHouse } from '../../hooks/useHouse';
 import { t } from '../../locales';
-import { space } from '../../theme';
+import { space, useTheme } from '../../theme';
 import { AmountField } from '../ui/AmountField';
 import { CheckMark } from '../ui/Checkbox';
 import { IconButton } from '../ui/IconButton';
@@ -12,6 +12,7 @@ import { Label } from '../ui/Label';
 import { MemberAvatar } from '../ui/MemberAvatar';
 import { Row } from '../ui/Row';
 import { TextField } from '../ui/TextField';
+import { textRoom } from '../ui/textRoom';
 import { isTicked, weightText, type SplitContext, type SplitDraft } from './splitDraft';
 
 const AVATAR_SIZE = 32;
@@ -25,6 +26,7 @@ interface WeightStepperProps {
 }
 
 function WeightStepper({ name, value, onChange }: WeightStepperProps): ReactElement {
+  const width = (value.length > 3 ? 72 : 48) * useTheme().textScale;
   const weight = Math.max(0, Math.trunc(Number(value)) || 0);
   return (
     <View style={styles.stepper}>
@@ -42,7 +44,7 @@ function WeightStepper({ name, value, onChange }: WeightStepperProps): ReactElem
         inputMode="numeric"
         value={value}
         onChange={onChange}
-        style={value.length > 3 ? styles.wideWeight : styles.weight}
+        style={{ width }}
         inputStyle={styles.weightText}
       />
       <IconButton
@@ -78,6 +80,13 @@ export function SplitRow({
   const { userId } = member;
   const name = nameOf(userId);
   const share = shareMinor === undefined ? undefined : money(shareMinor);
+  const { textScale, type } = useTheme();
+  // Room for the whole amount, so that the row keeps its shape while the shares change.
+  const nameRoom =
+    Math.max(
+      textRoom(name, type.strong.fontSize),
+      textRoom(money(context.amountMinor), type.caption.fontSize),
+    ) * textScale;
   const avatar = <MemberAvatar userId={userId} size={AVATAR_SIZE} />;
 
   if (draft.mode === 'equal') {
@@ -102,7 +111,7 @@ export function SplitRow({
 
   return (
     <View style={styles.row}>
-      <View style={styles.person}>
+      <View style={[styles.person, { flexBasis: AVATAR_SIZE + space.md + nameRoom }]}>
         {avatar}
         <View style={styles.name}>
           <Label variant="strong">{name}</Label>
@@ -121,7 +130,7 @@ export function SplitRow({
           currency={context.currency}
           value={draft.amounts[userId] ?? ''}
           onChange={(text) => onChange({ ...draft, amounts: { ...draft.amounts, [userId]: text } })}
-          style={context.amountMinor < 1e6 ? styles.amount : styles.wideAmount}
+          style={[styles.amount, { width: (context.amountMinor < 1e6 ? 124 : 200) * textScale }]}
         />
       ) : (
         <WeightStepper
@@ -158,14 +167,10 @@ const styles = StyleSheet.create({
     gap: space.md,
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 112,
   },
   name: { flex: 1 },
-  amount: { width: 124 },
-  wideAmount: { width: 200 },
+  amount: { maxWidth: '100%' },
   stepper: { flexDirection: 'row', alignItems: 'center' },
-  weight: { width: 54 },
-  wideWeight: { width: 72 },
   weightText: { paddingHorizontal: 0, textAlign: 'center', fontWeight: '600' },
   error: { width: '100%' },
 });

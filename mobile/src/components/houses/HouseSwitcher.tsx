@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useHouse } from '../../hooks/useHouse';
 import { t } from '../../locales';
-import { size, space } from '../../theme';
+import { growth, size, space } from '../../theme';
 import { Icon } from '../ui/Icon';
 import { Label } from '../ui/Label';
 import { Sheet } from '../ui/Sheet';
@@ -21,7 +21,13 @@ export function HouseSwitcher(): ReactElement {
         onPress={() => setOpen(true)}
         style={styles.target}
       >
-        <Label variant="overline" tone="brand" numberOfLines={1} style={styles.name}>
+        <Label
+          variant="overline"
+          tone="brand"
+          numberOfLines={1}
+          maxFontSizeMultiplier={growth.title}
+          style={styles.name}
+        >
           {house.name}
         </Label>
         <Icon name="chevron-down" size={14} tone="brand" />

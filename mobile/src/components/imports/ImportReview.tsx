@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { isRefusal } from '../../api/client';
 import { useImportPreview, useImportProgress } from '../../api/importsApi';
 import { useApiMutation } from '../../hooks/useApiMutation';
-import { useHouse } from '../../hooks/useHouse';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { t } from '../../locales';
 import { useAppNavigation } from '../../navigation';
@@ -42,7 +41,6 @@ export function ImportReview({
   onChangeFile: () => void;
 }): ReactElement {
   const navigation = useAppNavigation();
-  const { house } = useHouse();
   const [choices, setChoices] = useState(UNDECIDED);
   const { preview, error, isCurrent, retry } = useImportPreview(file.bytes, previewQuery(choices));
   const importing = useApiMutation(createImport);
@@ -89,7 +87,7 @@ export function ImportReview({
   );
 
   return (
-    <Screen title={t('imports.title')} eyebrow={house.name} footer={footer}>
+    <Screen title={t('imports.title')} footer={footer}>
       <Group
         note={preview?.heldCount ? t('imports.heldCount', { count: preview.heldCount }) : undefined}
       >

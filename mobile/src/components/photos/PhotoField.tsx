@@ -35,7 +35,7 @@ export function PhotoField({
         <View style={styles.offer}>
           <Button
             compact
-            variant="tinted"
+            variant="frosted"
             icon="camera-outline"
             label={t('photos.add')}
             onPress={upload.choose}

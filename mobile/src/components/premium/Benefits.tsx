@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useEntitlement } from '../../api/premiumApi';
 import { formatMoment, t } from '../../locales';
-import { space } from '../../theme';
+import { space, useStyles, useTheme, type Theme } from '../../theme';
 import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { Label } from '../ui/Label';
 
@@ -16,19 +17,24 @@ const BENEFITS = [
 
 /** What premium gives, under a heading that says whether the user has it. */
 export function Benefits(): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles(createStyles);
   const { premium, expiresAt } = useEntitlement().data ?? {};
   const term = expiresAt
     ? t('premium.activeUntil', { date: formatMoment(expiresAt) })
     : t('premium.activeForGood');
   return (
-    <>
+    <Card flush>
       <View style={styles.heading}>
-        <Label variant="display" level={2}>
+        <View style={styles.sparkles}>
+          <Icon name="sparkles" size={112} color={colors.onPrimary} />
+        </View>
+        <Label variant="title" level={2} style={styles.onHeading}>
           {t(premium ? 'premium.activeHeadline' : 'premium.headline')}
         </Label>
-        <Label tone="muted">{premium ? term : t('premium.pitch')}</Label>
+        <Label style={styles.onHeading}>{premium ? term : t('premium.pitch')}</Label>
       </View>
-      <Card>
+      <View style={styles.benefits}>
         {BENEFITS.map(({ name, icon, tone }) => (
           <View key={name} style={styles.benefit}>
             <IconTile name={icon} tone={tone} />
@@ -40,13 +46,23 @@ export function Benefits(): ReactElement {
             </View>
           </View>
         ))}
-      </Card>
-    </>
+      </View>
+    </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  heading: { gap: space.xs },
-  benefit: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  text: { flex: 1 },
-});
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    heading: {
+      gap: space.xs,
+      paddingHorizontal: space.lg,
+      paddingVertical: space.xl,
+      overflow: 'hidden',
+      backgroundColor: colors.primary,
+    },
+    onHeading: { color: colors.onPrimary },
+    sparkles: { position: 'absolute', top: -space.sm, right: -space.sm, opacity: 0.12 },
+    benefits: { gap: space.md, padding: space.lg },
+    benefit: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+    text: { flex: 1 },
+  });

@@ -51,7 +51,7 @@ export function BarChart({
     >
       <View style={styles.ticks}>
         {ticks.map((tick) => (
-          <Label key={tick} variant="caption" tone="muted" numeric allowFontScaling={false}>
+          <Label key={tick} variant="caption" tone="muted" numeric maxFontSizeMultiplier={1}>
             {formatNumber(tick / major / unit)}
           </Label>
         ))}

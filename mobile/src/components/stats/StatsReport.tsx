@@ -26,7 +26,7 @@ function amountsIn({ categories, members }: Stats): number[] {
 }
 
 export function StatsReport(): ReactElement {
-  const { house, today } = useHouse();
+  const { today } = useHouse();
   const thisMonth = today.slice(0, 7);
   const [period, setPeriod] = useState<StatsPeriod>({ to: thisMonth, months: 6 });
   const [sharing, setSharing] = useState<{ stats: Stats; period: StatsPeriod } | null>(null);
@@ -38,13 +38,12 @@ export function StatsReport(): ReactElement {
     <>
       <Screen
         title={t('stats.title')}
-        eyebrow={house.name}
         scroll={false}
         actions={
           stats && (
             <Button
               compact
-              variant="tinted"
+              variant="frosted"
               icon="share-outline"
               label={t('common.share')}
               loading={!!sharing}

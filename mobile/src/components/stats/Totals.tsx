@@ -4,9 +4,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useHouse } from '../../hooks/useHouse';
 import { formatPercent, t } from '../../locales';
+import { Figure } from '../ui/Figure';
 import { Label } from '../ui/Label';
-
-const LONGEST_AT_FULL_SIZE = 13;
 
 function describeChange(stats: Stats, money: (minor: number) => string): string {
   const count = stats.months.length;
@@ -23,16 +22,13 @@ function describeChange(stats: Stats, money: (minor: number) => string): string 
 
 export function Totals({ stats }: { stats: Stats }): ReactElement {
   const { money } = useHouse();
-  const total = money(stats.totalMinor);
   const count = stats.months.length;
   return (
     <View>
       <Label variant="overline" tone="muted">
         {t('stats.total')}
       </Label>
-      <Label variant={total.length > LONGEST_AT_FULL_SIZE ? 'title' : 'display'} numeric>
-        {total}
-      </Label>
+      <Figure text={money(stats.totalMinor)} />
       {count > 1 && (
         <Label variant="smallStrong">
           {t('stats.monthlyAverage', { amount: money(Math.round(stats.totalMinor / count)) })}

@@ -5,12 +5,12 @@ import { Icon, type IconName } from './Icon';
 import { Label } from './Label';
 import { Touchable } from './Touchable';
 
-type Variant = 'filled' | 'tinted' | 'plain';
+type Variant = 'filled' | 'tinted' | 'frosted' | 'plain';
 
 export interface ButtonProps {
   label: string;
   onPress: () => void;
-  /** One filled button a screen; tinted for the rest; plain for a link. */
+  /** One filled button a screen; the rest tinted on a card and frosted on the backdrop; plain for a link. */
   variant?: Variant;
   tone?: Tone;
   /** A pill that is as wide as its label, for rows and headers. */
@@ -23,16 +23,10 @@ export interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-function paint(
-  colors: Colors,
-  variant: Variant,
-  tone: Tone,
-  compact?: boolean,
-): { ground?: string; ink: string } {
+function paint(colors: Colors, variant: Variant, tone: Tone): { ground?: string; ink: string } {
   if (variant === 'plain') return { ink: colors[tone].text };
-  // A full-width one stands on the backdrop, where mint would vanish and grey would look disabled.
-  if (variant === 'tinted')
-    return { ground: compact ? colors[tone].soft : colors.card, ink: colors[tone].text };
+  if (variant === 'tinted') return { ground: colors[tone].soft, ink: colors[tone].text };
+  if (variant === 'frosted') return { ground: colors.card, ink: colors[tone].text };
   if (tone === 'danger') return { ground: colors.destructive, ink: colors.onDestructive };
   return { ground: tone === 'brand' ? colors.primary : colors[tone].text, ink: colors.onPrimary };
 }
@@ -50,8 +44,9 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
-  const { ground, ink } = paint(colors, variant, tone, compact);
-  const borderColor = variant === 'tinted' ? `${colors[tone].fill}4D` : 'transparent';
+  const { ground, ink } = paint(colors, variant, tone);
+  const edged = variant === 'tinted' || variant === 'frosted';
+  const borderColor = edged ? `${colors[tone].fill}4D` : 'transparent';
   return (
     <Touchable
       aria-label={spokenLabel ?? label}

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
+import { currentLocale } from '../../locales';
 import {
   atUsersSize,
   growth,
@@ -23,6 +24,13 @@ export interface LabelProps extends TextProps {
 
 const LIMITS: Partial<Record<TypeVariant, number>> = growth;
 
+/** A phone's `textTransform` ignores the app's language, and would take the dot off a Turkish İ. */
+function inCapitals(text: ReactNode): ReactNode {
+  return Platform.OS !== 'web' && typeof text === 'string' && currentLocale().startsWith('tr')
+    ? text.toLocaleUpperCase('tr')
+    : text;
+}
+
 /** All text is drawn through this. */
 export function Label({
   variant = 'body',
@@ -32,6 +40,7 @@ export function Label({
   level,
   maxFontSizeMultiplier,
   style,
+  children,
   ...text
 }: LabelProps): ReactElement {
   const { colors } = useTheme();
@@ -44,6 +53,7 @@ export function Label({
       {...text}
       style={atUsersSize(
         [
+          styles.contained,
           styles[variant],
           numeric && styles.numeric,
           align && styles[align],
@@ -52,13 +62,17 @@ export function Label({
         ],
         limit,
       )}
-    />
+    >
+      {variant === 'overline' ? inCapitals(children) : children}
+    </Text>
   );
 }
 
 const createStyles = ({ type }: Theme) =>
   StyleSheet.create({
     ...type,
+    // In a browser, one long word would otherwise widen its line past the screen.
+    contained: { minWidth: 0, maxWidth: '100%' },
     numeric: { fontVariant: ['tabular-nums'] },
     center: { textAlign: 'center' },
     right: { textAlign: 'right' },

@@ -1,7 +1,9 @@
 import { foldText } from '@evenhouse/core/text/foldText';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { t } from '../../locales';
+import { space } from '../../theme';
+import { Card } from './Card';
 import { CheckMark } from './Checkbox';
 import { Divider } from './Divider';
 import { Group } from './Group';
@@ -79,18 +81,22 @@ export function OptionSheet<Value extends string | number | null>({
         value={search}
         onChange={setSearch}
       />
-      <FlatList
-        data={matches}
-        keyExtractor={(option) => String(option.value)}
-        renderItem={({ item }) => renderOption(item)}
-        keyboardShouldPersistTaps="handled"
-        ItemSeparatorComponent={Divider}
-        ListEmptyComponent={
-          <Label tone="muted" align="center">
-            {t('common.noMatches')}
-          </Label>
-        }
-      />
+      <Card flush style={styles.list}>
+        <FlatList
+          data={matches}
+          keyExtractor={(option) => String(option.value)}
+          renderItem={({ item }) => renderOption(item)}
+          keyboardShouldPersistTaps="handled"
+          ItemSeparatorComponent={Divider}
+          ListEmptyComponent={
+            <Label tone="muted" align="center" style={styles.none}>
+              {t('common.noMatches')}
+            </Label>
+          }
+        />
+      </Card>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ list: { flexShrink: 1 }, none: { padding: space.lg } });

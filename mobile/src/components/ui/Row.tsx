@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStyles, type Theme, type Tone } from '../../theme';
+import { useStyles, useTheme, type Theme, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
-import { Label } from './Label';
+import { RowText } from './RowText';
 import { Touchable } from './Touchable';
 
 export interface RowProps {
@@ -38,48 +38,16 @@ export interface RowProps {
   checked?: boolean;
 }
 
-/** More characters than the narrowest column holds in a few lines. */
-const WORDY = 56;
-
 function RowContent(row: RowProps): ReactElement {
-  const styles = useStyles(createStyles);
-  const { title, subtitle, icon, destructive, struck, value, valueCaption, valueTone } = row;
-  const wordy = title.length + (subtitle?.length ?? 0) > WORDY;
+  const { icon, destructive } = row;
+  const { largeText } = useTheme();
   const chevron = row.onPress && !destructive && row.trailing === undefined && !row.action;
   return (
     <>
-      {icon ? <IconTile name={icon} tone={destructive ? 'danger' : row.tone} /> : row.leading}
-      <View style={styles.middle}>
-        <View style={[styles.text, wordy && styles.wordy]}>
-          <Label
-            variant="strong"
-            tone={destructive ? 'danger' : struck ? 'muted' : undefined}
-            style={struck && styles.struck}
-          >
-            {title}
-          </Label>
-          {subtitle ? (
-            <Label variant="small" tone="muted">
-              {subtitle}
-            </Label>
-          ) : null}
-          {row.children}
-        </View>
-        {value || valueCaption ? (
-          <View style={styles.value}>
-            {value ? (
-              <Label variant="strong" tone={valueTone} numeric align="right">
-                {value}
-              </Label>
-            ) : null}
-            {valueCaption ? (
-              <Label variant="caption" tone={row.captionTone ?? 'muted'} numeric align="right">
-                {valueCaption}
-              </Label>
-            ) : null}
-          </View>
-        ) : null}
-      </View>
+      {icon
+        ? !largeText && <IconTile name={icon} tone={destructive ? 'danger' : row.tone} />
+        : row.leading}
+      <RowText {...row} />
       {chevron ? <Icon name="chevron-forward" size={16} tone="muted" /> : row.trailing}
     </>
   );
@@ -113,7 +81,7 @@ export function Row(row: RowProps): ReactElement {
   );
 }
 
-const createStyles = ({ gutter, largeText, radius, space, textScale }: Theme) =>
+const createStyles = ({ gutter, largeText, radius, space }: Theme) =>
   StyleSheet.create({
     row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
     body: {
@@ -132,18 +100,6 @@ const createStyles = ({ gutter, largeText, radius, space, textScale }: Theme) =>
     },
     afterControl: { paddingLeft: space.xs },
     beforeAction: { paddingRight: space.sm },
-    // A value too wide to stand beside the title moves under it, so an amount is never cut.
-    middle: {
-      flex: 1,
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      alignItems: 'center',
-      columnGap: space.sm,
-    },
-    text: { flexGrow: 1, flexShrink: 1, flexBasis: 88 * textScale, gap: 1 },
-    wordy: { flexBasis: 140 * textScale },
-    struck: { textDecorationLine: 'line-through' },
-    value: { marginLeft: 'auto', maxWidth: '100%' },
     control: { paddingLeft: space.sm },
     action: {
       flexDirection: 'row',

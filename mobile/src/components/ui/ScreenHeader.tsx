@@ -1,20 +1,23 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import { useContext, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { HouseContext } from '../../hooks/useHouse';
 import { t } from '../../locales';
 import { goBack, isFirstScreen } from '../../navigation/goBack';
 import { routeNamed } from '../../navigation/routes';
-import { useStyles, type Theme } from '../../theme';
+import { growth, useStyles, type Theme } from '../../theme';
 import { IconButton } from './IconButton';
 import { Label } from './Label';
 
 export interface ScreenHeaderProps {
   title: string;
-  /** Small green capitals over the title, such as the house's name. */
+  /** Small green capitals over the title. On a house's screen, its name unless given. */
   eyebrow?: string;
   /** At the right: frosted icon buttons, or one compact button. */
   actions?: ReactNode;
 }
+
+const LONG_TITLE = 28;
 
 export function ScreenHeader({ title, eyebrow, actions }: ScreenHeaderProps): ReactElement {
   const styles = useStyles(createStyles);
@@ -22,6 +25,8 @@ export function ScreenHeader({ title, eyebrow, actions }: ScreenHeaderProps): Re
   const navigation = useContext(NavigationContext);
   const name = useContext(NavigationRouteContext)?.name ?? '';
   const modal = routeNamed(name)?.modal;
+  const houseName = useContext(HouseContext)?.house.name;
+  const over = eyebrow ?? houseName;
   const pushed = navigation && !isFirstScreen(navigation, name);
   useLayoutEffect(() => navigation?.setOptions({ title }), [navigation, title]);
 
@@ -36,12 +41,21 @@ export function ScreenHeader({ title, eyebrow, actions }: ScreenHeaderProps): Re
         />
       )}
       <View style={styles.titles}>
-        {eyebrow ? (
-          <Label variant="overline" tone="brand" numberOfLines={1}>
-            {eyebrow}
+        {over ? (
+          <Label
+            variant="overline"
+            tone="brand"
+            numberOfLines={1}
+            maxFontSizeMultiplier={growth.display}
+          >
+            {over}
           </Label>
         ) : null}
-        <Label variant={pushed ? 'title' : 'display'} level={1}>
+        <Label
+          variant={!pushed ? 'display' : title.length > LONG_TITLE ? 'heading' : 'title'}
+          level={1}
+          maxFontSizeMultiplier={growth.display}
+        >
           {title}
         </Label>
       </View>

@@ -94,5 +94,5 @@ const createStyles = ({ colors, space, type }: Theme) =>
       outlineWidth: 0,
     },
     afterLeading: { paddingLeft: space.sm },
-    multiline: { minHeight: 104, textAlignVertical: 'top' },
+    multiline: { minHeight: 96, lineHeight: type.body.lineHeight, textAlignVertical: 'top' },
   });

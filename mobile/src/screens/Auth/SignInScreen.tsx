@@ -56,7 +56,7 @@ export function SignInScreen(): ReactElement {
           </View>
         </Card>
         <Button
-          variant="tinted"
+          variant="frosted"
           label={t('auth.createAccount')}
           onPress={() => navigation.navigate('SignUp', typed)}
         />

@@ -19,7 +19,7 @@ import { useOutboxItems } from '../../stores/outbox';
 
 export function BalancesScreen(): ReactElement {
   const navigation = useAppNavigation();
-  const { house, members } = useHouse();
+  const { members } = useHouse();
   const balances = useApiQuery(getBalances);
   const settlements = useApiList(listSettlements);
   const unsent = useOutboxItems('expense').filter(({ status }) => status === 'pending').length;
@@ -31,7 +31,7 @@ export function BalancesScreen(): ReactElement {
       <Transfers transfers={balances.data.transfers} />
       {members.length > 1 && (
         <Button
-          variant="tinted"
+          variant="frosted"
           icon="add"
           label={t('balances.payment.open')}
           onPress={() => navigation.navigate('PaymentEditor')}
@@ -41,7 +41,7 @@ export function BalancesScreen(): ReactElement {
   );
 
   return (
-    <Screen title={t('balances.title')} eyebrow={house.name} scroll={false}>
+    <Screen title={t('balances.title')} scroll={false}>
       <SyncStatus />
       <ScreenList
         query={balances.data ? settlements : balances}

@@ -45,7 +45,6 @@ export function PaymentEditorScreen(): ReactElement {
   return (
     <Screen
       title={t('balances.payment.title')}
-      eyebrow={house.name}
       footer={
         <Button
           label={t('balances.payment.save')}

@@ -5,6 +5,7 @@ import { StatementRow } from '../../components/balances/StatementRow';
 import { SyncStatus } from '../../components/sync/SyncStatus';
 import { Card } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { Figure } from '../../components/ui/Figure';
 import { Label } from '../../components/ui/Label';
 import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
@@ -13,6 +14,7 @@ import { useApiList } from '../../hooks/useApiList';
 import { useHouse } from '../../hooks/useHouse';
 import { formatMonth, t } from '../../locales';
 import { useParams } from '../../navigation';
+import { space } from '../../theme';
 
 export function StatementScreen(): ReactElement {
   const { userId } = useParams<'Statement'>();
@@ -23,11 +25,9 @@ export function StatementScreen(): ReactElement {
 
   const header = netMinor !== undefined && (
     <>
-      <Card>
+      <Card style={{ gap: space.xs }}>
         <Label variant="strong">{t(`balances.statement.${standingOf(netMinor)}`, { name })}</Label>
-        <Label variant="display" numeric tone={toneOf(netMinor)}>
-          {money(Math.abs(netMinor))}
-        </Label>
+        <Figure text={money(Math.abs(netMinor))} tone={toneOf(netMinor)} />
         <Label variant="small" tone="muted">
           {t('balances.statement.formula')}
         </Label>

@@ -9,7 +9,7 @@ import { useBillActions } from '../../components/bills/useBillActions';
 import { WithBill } from '../../components/bills/WithBill';
 import { PhotoThumb } from '../../components/photos/PhotoThumb';
 import { Button } from '../../components/ui/Button';
-import { IconButton } from '../../components/ui/IconButton';
+import { EditButton } from '../../components/ui/EditButton';
 import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
 import { toastError } from '../../components/ui/toast';
@@ -19,7 +19,7 @@ import { useAppNavigation, useParams } from '../../navigation';
 
 function BillDetail({ bill }: { bill: Bill }): ReactElement {
   const navigation = useAppNavigation();
-  const { house, activeMembers } = useHouse();
+  const { activeMembers } = useHouse();
   const { restore } = useBillActions(bill);
   const activeIds = activeMembers.map(({ userId }) => userId);
   const params = { billId: bill.id };
@@ -27,10 +27,8 @@ function BillDetail({ bill }: { bill: Bill }): ReactElement {
   const review = toSplit && reviewReason(bill.ownSplit, bill.amountMinor, activeIds);
 
   const edit = !bill.deleted && !bill.paidAt && (
-    <IconButton
-      icon="create-outline"
-      variant="frosted"
-      label={t('bills.editor.editTitle')}
+    <EditButton
+      spokenLabel={t('bills.editor.editTitle')}
       onPress={() => navigation.navigate('BillEditor', params)}
     />
   );
@@ -42,7 +40,7 @@ function BillDetail({ bill }: { bill: Bill }): ReactElement {
   );
 
   return (
-    <Screen title={t('bills.detail.title')} eyebrow={house.name} actions={edit} footer={nextStep}>
+    <Screen title={t('bills.detail.title')} actions={edit} footer={nextStep}>
       {bill.deleted && (
         <Notice
           tone="warning"

@@ -6,6 +6,7 @@ import { BillsSummary } from '../../components/bills/BillsSummary';
 import { TabScreen } from '../../components/home/TabScreen';
 import { PermissionRow } from '../../components/notifications/PermissionRow';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { IconButton } from '../../components/ui/IconButton';
 import { ScreenList } from '../../components/ui/ScreenList';
 import { useHouse } from '../../hooks/useHouse';
 import { t } from '../../locales';
@@ -21,7 +22,10 @@ export function BillsScreen(): ReactElement {
   const add = { label: t('bills.add'), onPress: () => navigation.navigate('BillEditor') };
 
   return (
-    <TabScreen title={t('common.tabs.Bills')}>
+    <TabScreen
+      title={t('common.tabs.Bills')}
+      action={bills.items.length > 0 && <IconButton icon="add" variant="filled" {...add} />}
+    >
       <ScreenList
         query={bills}
         items={[...unpaid, ...bills.items.filter((bill) => bill.paidAt)]}
@@ -30,10 +34,12 @@ export function BillsScreen(): ReactElement {
         sectionOf={(bill) => t(`bills.statuses.${billStatus(bill, today)}`)}
         renderItem={(bill) => <BillRow bill={bill} />}
         header={
-          <>
-            <BillsSummary unpaid={unpaid} />
-            <PermissionRow />
-          </>
+          unpaid.length > 0 && (
+            <>
+              <BillsSummary unpaid={unpaid} />
+              <PermissionRow />
+            </>
+          )
         }
         empty={
           <EmptyState
@@ -43,7 +49,6 @@ export function BillsScreen(): ReactElement {
             action={add}
           />
         }
-        add={bills.items.length > 0 ? add : undefined}
       />
     </TabScreen>
   );

@@ -4,14 +4,12 @@ import { AwayForm } from '../../components/chores/AwayForm';
 import { AwayList } from '../../components/chores/AwayList';
 import { Loaded } from '../../components/ui/Loaded';
 import { Screen } from '../../components/ui/Screen';
-import { useHouse } from '../../hooks/useHouse';
 import { t } from '../../locales';
 
 export function AwayScreen(): ReactElement {
-  const { house } = useHouse();
   const absences = useAbsences();
   return (
-    <Screen title={t('chores.away.title')} eyebrow={house.name} onRefresh={absences.refetch}>
+    <Screen title={t('chores.away.title')} onRefresh={absences.refetch}>
       <AwayForm />
       <Loaded query={absences}>{({ items }) => <AwayList absences={items} />}</Loaded>
     </Screen>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ComingTurns } from '../../components/chores/ComingTurns';
 import { CompletionList } from '../../components/chores/CompletionList';
 import { WithChore } from '../../components/chores/WithChore';
+import { Card } from '../../components/ui/Card';
 import { Label } from '../../components/ui/Label';
 import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
@@ -12,7 +13,11 @@ import { useParams } from '../../navigation';
 function ChoreDetail({ chore }: { chore: Chore }): ReactElement {
   const header = (
     <>
-      {chore.description && <Label>{chore.description}</Label>}
+      {!!chore.description && (
+        <Card>
+          <Label selectable>{chore.description}</Label>
+        </Card>
+      )}
       {chore.active ? (
         <ComingTurns chore={chore} />
       ) : (

@@ -35,7 +35,7 @@ export function ChoresScreen(): ReactElement {
     <View style={styles.actions}>
       <Button
         compact
-        variant="tinted"
+        variant="frosted"
         icon="airplane-outline"
         label={t('chores.away.action')}
         onPress={() => navigation.navigate('Away')}

@@ -2,7 +2,7 @@ import { mayChangeExpense } from '@evenhouse/core/expenses/people';
 import type { ReactElement } from 'react';
 import { useExpense } from '../../api/expensesApi';
 import { ExpenseDetails } from '../../components/expenses/ExpenseDetails';
-import { Button } from '../../components/ui/Button';
+import { EditButton } from '../../components/ui/EditButton';
 import { Loaded } from '../../components/ui/Loaded';
 import { Screen } from '../../components/ui/Screen';
 import { useHouse } from '../../hooks/useHouse';
@@ -11,24 +11,17 @@ import { useAppNavigation, useParams } from '../../navigation';
 
 export function ExpenseDetailScreen(): ReactElement {
   const { expenseId } = useParams<'ExpenseDetail'>();
-  const { house, me } = useHouse();
+  const { me } = useHouse();
   const navigation = useAppNavigation();
   const query = useExpense(expenseId);
   const editable = query.data && !query.data.deleted && mayChangeExpense(me, query.data);
   return (
     <Screen
       title={t('expenses.detail.title')}
-      eyebrow={house.name}
       onRefresh={query.refetch}
       actions={
         editable && (
-          <Button
-            compact
-            variant="tinted"
-            icon="create-outline"
-            label={t('common.edit')}
-            onPress={() => navigation.navigate('ExpenseEditor', { expenseId })}
-          />
+          <EditButton onPress={() => navigation.navigate('ExpenseEditor', { expenseId })} />
         )
       }
     >

@@ -29,7 +29,7 @@ const monthOf = (expense: Expense): string => formatMonth(expense.date);
 
 export function ExpenseSearchScreen(): ReactElement {
   const styles = useStyles(createStyles);
-  const { house, money } = useHouse();
+  const { money } = useHouse();
   const navigation = useAppNavigation();
   const [text, setText] = useState('');
   const [query, setQuery] = useState<ExpenseFilter>({});
@@ -54,7 +54,7 @@ export function ExpenseSearchScreen(): ReactElement {
   );
 
   return (
-    <Screen title={t('expenses.search.title')} eyebrow={house.name} scroll={false}>
+    <Screen title={t('expenses.search.title')} scroll={false}>
       <View style={styles.controls}>
         <TextField
           hideLabel

@@ -38,7 +38,7 @@ export function ExpensesScreen(): ReactElement {
       action={
         <Button
           compact
-          variant="tinted"
+          variant="frosted"
           icon="search"
           label={t('common.search')}
           spokenLabel={t('expenses.search.title')}

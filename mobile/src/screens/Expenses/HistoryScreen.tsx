@@ -26,7 +26,7 @@ export function HistoryScreen(): ReactElement {
   );
 
   return (
-    <Screen title={t('expenses.history.title')} eyebrow={house.name} scroll={false}>
+    <Screen title={t('expenses.history.title')} scroll={false}>
       <ScreenList
         query={history}
         items={history.items}

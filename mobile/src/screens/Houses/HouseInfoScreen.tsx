@@ -6,7 +6,7 @@ import { HouseDetails } from '../../components/houses/HouseDetails';
 import { InviteCodeCard } from '../../components/houses/InviteCodeCard';
 import { LeaveSheet } from '../../components/houses/LeaveSheet';
 import { MemberList } from '../../components/houses/MemberList';
-import { Button } from '../../components/ui/Button';
+import { EditButton } from '../../components/ui/EditButton';
 import { Group } from '../../components/ui/Group';
 import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
@@ -26,16 +26,7 @@ export function HouseInfoScreen(): ReactElement {
       eyebrow={t('houses.info.title')}
       title={house.name}
       onRefresh={() => refetchResources(['house', 'members'])}
-      actions={
-        isAdmin && (
-          <Button
-            compact
-            variant="tinted"
-            label={t('common.edit')}
-            onPress={() => navigate('HouseEditor')}
-          />
-        )
-      }
+      actions={isAdmin && <EditButton onPress={() => navigate('HouseEditor')} />}
     >
       <InviteCodeCard />
       <MemberList />

@@ -10,7 +10,7 @@ export function InviteHousematesScreen(): ReactElement {
   const { house, isAdmin } = useHouse();
   const expired = useCodeHasExpired();
   return (
-    <Screen eyebrow={house.name} title={t('houses.invite.title')}>
+    <Screen title={t('houses.invite.title')}>
       {expired ? (
         <InviteCodeCard />
       ) : (

@@ -20,7 +20,7 @@ import { useAppNavigation, useParams } from '../../navigation';
 export function PersonalInviteScreen(): ReactElement {
   const params = useParams<'PersonalInvite'>();
   const navigation = useAppNavigation();
-  const { house, nameOf, memberOf } = useHouse();
+  const { nameOf, memberOf } = useHouse();
   const invites = useInvites();
   const creation = useApiMutation(createPersonalInvite);
   const revocation = useApiMutation(revokePersonalInvite);
@@ -48,7 +48,7 @@ export function PersonalInviteScreen(): ReactElement {
         <InviteLinkCard personal {...invite} />
         <SendInviteForm userId={invite.userId} />
         <Button
-          variant="tinted"
+          variant="frosted"
           tone="danger"
           label={t('houses.invite.revoke')}
           loading={revocation.isPending}
@@ -59,7 +59,7 @@ export function PersonalInviteScreen(): ReactElement {
   };
 
   return (
-    <Screen eyebrow={house.name} title={t('houses.invite.personalTitle', { name })}>
+    <Screen title={t('houses.invite.personalTitle', { name })}>
       <Notice tone="info" message={t('houses.invite.personal', { name })} />
       <Loaded query={invites}>{content}</Loaded>
     </Screen>

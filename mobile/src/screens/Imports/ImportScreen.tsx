@@ -9,14 +9,14 @@ import { useHouse } from '../../hooks/useHouse';
 import { t } from '../../locales';
 
 export function ImportScreen(): ReactElement {
-  const { house, isAdmin } = useHouse();
+  const { isAdmin } = useHouse();
   const [file, setFile] = useState<PickedFile | null>(null);
   const pick = (): Promise<void> =>
     pickLedgerFile().then((picked) => setFile(picked ?? file), toastError);
 
   if (file) return <ImportReview key={file.id} file={file} onChangeFile={pick} />;
   return (
-    <Screen title={t('imports.title')} eyebrow={house.name}>
+    <Screen title={t('imports.title')}>
       <EmptyState
         icon="cloud-upload-outline"
         title={t('imports.introTitle')}

@@ -27,7 +27,7 @@ export function InboxScreen(): ReactElement {
       scroll={false}
       actions={
         hasUnread && (
-          <Button compact variant="tinted" label={t('inbox.markAllRead')} onPress={markAllRead} />
+          <Button compact variant="frosted" label={t('inbox.markAllRead')} onPress={markAllRead} />
         )
       }
     >
