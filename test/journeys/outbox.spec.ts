@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { listExpenses } from '@evenhouse/core/contracts/expenses';
 import { removeMember } from '@evenhouse/core/contracts/members';
 import { listMessages } from '@evenhouse/core/contracts/messages';
+import { createTodo, listTodos } from '@evenhouse/core/contracts/todos';
 import type { Page } from '@playwright/test';
 import { serveWebApp } from '../../backend/src/middleware/webApp';
 import { spend } from '../../backend/test/support/expenses';
@@ -226,4 +228,73 @@ test('a full storage gives up the cache first, then refuses and keeps the form',
   await page.context().setOffline(false);
   await press(page, 'Save');
   await expect.poll(() => addedTitles(ana)).toEqual(['Tea', 'Jam']);
+});
+
+test('an item that the server keeps failing on stops holding up the rest', async ({
+  server,
+  open,
+  consoleProblems,
+}) => {
+  const { ana, page } = await atHome(server, open);
+  await page.route('**/expenses', (route) =>
+    route.request().postData()?.includes('Tea')
+      ? route.fulfill({ status: 500, json: { code: 'internal', message: 'It broke.' } })
+      : route.fallback(),
+  );
+  // Each new item prompts another try.
+  for (const title of ['Tea', 'Jam', 'Rice', 'Oats', 'Salt']) await add(page, title);
+  await expect(page.getByText('Not sent: It broke.')).toBeVisible();
+  await expect.poll(() => addedTitles(ana)).toEqual(['Jam', 'Rice', 'Oats', 'Salt']);
+  expect(consoleProblems.splice(0)).toHaveLength(5);
+});
+
+// Phones hold items in this shape, so every later release must still send them.
+test('an outbox of format 1 is sent whole', async ({ server, open }) => {
+  const { house, ana, ben, page } = await atHome(server, open);
+  const { id: todoId } = await ana.call(createTodo, {
+    body: { clientId: randomUUID(), text: 'Bins' },
+  });
+  const payloads = {
+    expense: {
+      title: 'Tea',
+      amountMinor: 400,
+      currency: 'EUR',
+      refund: false,
+      payerId: ben.id,
+      date: '2027-01-05',
+      category: 'other',
+      splitMode: 'equal',
+      shares: [{ userId: ana.id }],
+      photoUrl: null,
+    },
+    todo: { text: 'Soap', assigneeId: null, dueDate: null },
+    todoTick: { todoId, text: 'Bins', status: 'done' },
+    message: { text: 'Hello', photoUrl: null },
+  };
+  for (const [kind, payload] of Object.entries(payloads)) {
+    const id = randomUUID();
+    const item = {
+      format: 1,
+      id,
+      kind,
+      userId: ben.id,
+      houseId: house.id,
+      payload: { ...payload, clientId: id },
+      queuedAt: '2027-01-05T10:00:00.000Z',
+      edited: false,
+      status: 'pending',
+    };
+    await page.evaluate(
+      ([key, json]) => localStorage.setItem(key, json),
+      [`evenhouse.user.${ben.id}.outbox.${id}`, JSON.stringify(item)],
+    );
+  }
+  await page.reload();
+  await expect.poll(() => stored(page)).not.toContain('outbox');
+  expect(await addedTitles(ana)).toEqual(['Tea']);
+  expect((await ana.call(listTodos)).items).toMatchObject([
+    { text: 'Soap', status: 'open' },
+    { text: 'Bins', status: 'done' },
+  ]);
+  expect((await ana.call(listMessages)).items).toMatchObject([{ text: 'Hello' }]);
 });

@@ -1,5 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
-import { isRefusal } from '../api/client';
+import { ApiError, isRefusal } from '../api/client';
 import { queryClient, refetchResources } from '../api/queryClient';
 import { onSocketEvent } from '../api/socket';
 import { useConnection } from '../stores/connection';
@@ -9,14 +9,18 @@ import { SENDERS, type OutboxKind } from './kinds';
 
 const FIRST_WAIT_MS = 1000;
 const LONGEST_WAIT_MS = 30_000;
+// An item that the server keeps failing on is set aside like a refused one, so the rest can go.
+const TRIES_BEFORE_SETTING_ASIDE = 5;
 
-async function send<Kind extends OutboxKind>(item: OutboxItem<Kind>): Promise<void> {
+async function send<Kind extends OutboxKind>(item: OutboxItem<Kind>, tries: number): Promise<void> {
   const sender = SENDERS[item.kind];
   try {
     await sender.send(item);
     await concludeItem(item);
   } catch (error) {
-    if (!isRefusal(error)) throw error;
+    const keepsFailing =
+      error instanceof ApiError && error.status === 500 && tries >= TRIES_BEFORE_SETTING_ASIDE;
+    if (!keepsFailing && !isRefusal(error)) throw error;
     await concludeItem(item, Object.values(error.fields ?? {})[0] ?? error.message);
   }
   void refetchResources(sender.resources, item.houseId);
@@ -40,7 +44,7 @@ function startLane(userId: string, carries: (kind: OutboxKind) => boolean): () =
       await loadOutbox(userId);
       const [next] = waiting(useOutbox.getState().items);
       if (!next || !running || useSession.getState().user?.id !== userId) return;
-      await send(next);
+      await send(next, failures + 1);
       failures = 0;
     }
   }
