@@ -8,6 +8,8 @@ export const PHONE = {
   timezoneId: 'Europe/Berlin',
 } satisfies BrowserContextOptions;
 
+export const SMALL_PHONE = { width: 320, height: 568 };
+
 const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
 export function chromiumOptions(): LaunchOptions {

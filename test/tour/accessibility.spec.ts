@@ -1,6 +1,8 @@
 import { AxeBuilder } from '@axe-core/playwright';
+import { SMALL_PHONE } from '../support/chromium';
 import { expect } from '../support/journey';
-import { allScreens, inBothThemes, test } from '../support/tour';
+import { layoutFaults } from '../support/layoutFaults';
+import { allScreens, inBothThemes, settle, test } from '../support/tour';
 
 for (const screen of await allScreens()) {
   test(`${screen.name} has no accessibility violation`, async ({ visit }) => {
@@ -16,5 +18,28 @@ for (const screen of await allScreens()) {
       );
       expect.soft(found, `in the ${theme} theme`).toEqual([]);
     });
+    await page.setViewportSize(SMALL_PHONE);
+    await settle(page);
+    expect(await layoutFaults(page), 'on a small phone').toEqual([]);
   });
+
+  if (screen.name.startsWith('crowded-')) {
+    test(`${screen.name} holds text at twice its size`, async ({ visit }) => {
+      const page = await visit(screen, { textScale: 2 });
+      await settle(page);
+      await expect(page.locator('[style*="font-size: 32px"]').first(), 'body text').toBeAttached();
+      expect(await layoutFaults(page)).toEqual([]);
+    });
+  }
 }
+
+test('Expenses shows five rows between the balance and the banner', async ({ visit }) => {
+  const page = await visit({ name: 'expenses', as: 'jonas', path: '/', shows: 'Thai takeaway' });
+  await settle(page);
+  const fifth = await page
+    .getByRole('button', { name: / paid / })
+    .nth(4)
+    .boundingBox();
+  const banner = await page.getByRole('button', { name: 'Remove ads' }).boundingBox();
+  expect(fifth!.y + fifth!.height).toBeLessThan(banner!.y);
+});

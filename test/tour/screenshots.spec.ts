@@ -1,12 +1,12 @@
 import { join } from 'node:path';
 import { fromRoot } from '../../scripts/paths';
-import { PHONE } from '../support/chromium';
+import { PHONE, SMALL_PHONE } from '../support/chromium';
 import { allScreens, inBothThemes, test } from '../support/tour';
 
 const OUTPUT_DIR = process.env.SCREENSHOTS_DIR ?? fromRoot('.cache/screenshots');
 
 const SIZES = {
-  small: { width: 320, height: 568 },
+  small: SMALL_PHONE,
   phone: PHONE.viewport,
   desktop: { width: 1280, height: 800 },
 };

@@ -14,6 +14,8 @@ export interface Theme {
   textScale: number;
   /** Text needs the room of the icons and buttons beside it. */
   largeText: boolean;
+  /** A narrow phone, or large text. */
+  cramped: boolean;
   /** Values for `boxShadow`. */
   shadow: { card: string; floating: string };
   space: typeof space;
@@ -27,12 +29,14 @@ const LARGE_TEXT = 1.3;
 
 function buildTheme(dark: boolean, narrow: boolean, textScale: number): Theme {
   const largeText = textScale >= LARGE_TEXT;
+  const cramped = narrow || largeText;
   return {
     dark,
     colors: dark ? darkColors : lightColors,
-    gutter: narrow || largeText ? space.lg : space.xl,
+    gutter: cramped ? space.lg : space.xl,
     textScale,
     largeText,
+    cramped,
     shadow: {
       card: `0 6px 20px rgba(34, 197, 94, ${dark ? 0.05 : 0.1})`,
       floating: `0 8px 24px ${dark ? 'rgba(0, 0, 0, 0.45)' : 'rgba(16, 84, 44, 0.18)'}`,

@@ -3,8 +3,8 @@ import type { Bill } from '@evenhouse/core/contracts/bills';
 import { todayIn } from '@evenhouse/core/dates/today';
 import type { ReactElement } from 'react';
 import { useHouse } from '../../hooks/useHouse';
-import { formatDay, t } from '../../locales';
-import { CATEGORY_LOOKS, categoryName } from '../expenses/categories';
+import { formatDay, formatMonth, t } from '../../locales';
+import { CATEGORY_LOOKS } from '../expenses/categories';
 import { dueText } from '../reminders/dueText';
 import { Badge } from '../ui/Badge';
 import { Figure } from '../ui/Figure';
@@ -22,7 +22,7 @@ export function BillHeadline({ bill }: { bill: Bill }): ReactElement {
           name: nameOf(paidBy),
           date: formatDay(todayIn(house.timeZone, new Date(paidAt))),
         })
-      : categoryName(bill.category);
+      : formatMonth(bill.dueDate);
   return (
     <Group>
       <Headline {...CATEGORY_LOOKS[bill.category]} title={bill.name} subtitle={subtitle}>

@@ -2,7 +2,7 @@ import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { useHouse } from '../../hooks/useHouse';
 import { t } from '../../locales';
-import { space } from '../../theme';
+import { space, useStyles, type Theme } from '../../theme';
 import { PhotoField } from '../photos/PhotoField';
 import { AmountField } from '../ui/AmountField';
 import { DateField } from '../ui/DateField';
@@ -28,6 +28,7 @@ interface ExpenseFormProps {
 
 export function ExpenseForm({ form, isNew, notice }: ExpenseFormProps): ReactElement {
   const { house } = useHouse();
+  const styles = useStyles(createStyles);
   const titleInput = useRef<TextInput>(null);
   const [uploading, setUploading] = useState(false);
   const { values, people } = form;
@@ -96,7 +97,8 @@ export function ExpenseForm({ form, isNew, notice }: ExpenseFormProps): ReactEle
   );
 }
 
-const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md, columnGap: space.sm },
-  half: { flexGrow: 1, flexShrink: 1, flexBasis: 146 },
-});
+const createStyles = ({ textScale }: Theme) =>
+  StyleSheet.create({
+    pair: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md, columnGap: space.sm },
+    half: { flexGrow: 1, flexShrink: 1, flexBasis: 146 * textScale },
+  });

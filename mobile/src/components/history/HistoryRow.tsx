@@ -1,7 +1,7 @@
 import type { HistoryEntry } from '@evenhouse/core/contracts/history';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space, type Tone } from '../../theme';
+import { space, useStyles, type Theme, type Tone } from '../../theme';
 import type { IconName } from '../ui/Icon';
 import { Label } from '../ui/Label';
 import { Row, type RowProps } from '../ui/Row';
@@ -27,6 +27,7 @@ interface HistoryRowProps extends Pick<
 
 /** A row with its action's icon and, for an edit, the old and new values under it. */
 export function HistoryRow({ entry, subjectLook, button, ...row }: HistoryRowProps): ReactElement {
+  const styles = useStyles(createStyles);
   const describeChanges = useDescribeChanges();
   const changes =
     entry.subject === 'expense' && entry.previous
@@ -50,8 +51,13 @@ export function HistoryRow({ entry, subjectLook, button, ...row }: HistoryRowPro
   );
 }
 
-const styles = StyleSheet.create({
-  // In line with the row's text, past its padding and its tile.
-  below: { paddingLeft: space.lg + 40 + space.md, paddingRight: space.lg, paddingBottom: space.md },
-  button: { alignItems: 'flex-start', marginTop: -space.sm, paddingBottom: space.sm },
-});
+const createStyles = ({ gutter, largeText }: Theme) =>
+  StyleSheet.create({
+    // In line with the row's text, past its padding and its tile.
+    below: {
+      paddingLeft: gutter / 2 + space.xs + (largeText ? 0 : 40 + gutter / 2),
+      paddingRight: space.lg,
+      paddingBottom: space.md,
+    },
+    button: { alignItems: 'flex-start', marginTop: -space.sm, paddingBottom: space.sm },
+  });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../locales';
 import type { TabName } from '../../navigation/tabs';
-import { radius } from '../../theme';
+import { radius, useTheme } from '../../theme';
 import { CountBadge, labelWithCount } from '../ui/CountBadge';
 import { Icon } from '../ui/Icon';
 import { Label } from '../ui/Label';
@@ -16,6 +16,8 @@ const ICONS = {
   Chat: 'chatbubbles',
 } as const satisfies Record<TabName, string>;
 
+const LONG_LABEL = 8;
+
 interface TabButtonProps {
   name: TabName;
   selected: boolean;
@@ -25,6 +27,7 @@ interface TabButtonProps {
 
 export function TabButton({ name, selected, badge, onPress }: TabButtonProps): ReactElement {
   const label = t(`common.tabs.${name}`);
+  const { cramped } = useTheme();
   const tone = selected ? 'brand' : 'muted';
   return (
     <Touchable
@@ -37,7 +40,7 @@ export function TabButton({ name, selected, badge, onPress }: TabButtonProps): R
       onPress={onPress}
       style={styles.tab}
     >
-      <View>
+      <View style={styles.icon}>
         <Icon name={selected ? ICONS[name] : `${ICONS[name]}-outline`} size={22} tone={tone} />
         <CountBadge count={badge} style={styles.badge} />
       </View>
@@ -47,7 +50,7 @@ export function TabButton({ name, selected, badge, onPress }: TabButtonProps): R
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={1.15}
-        style={styles.label}
+        style={[styles.label, cramped && label.length > LONG_LABEL && styles.condensed]}
       >
         {label}
       </Label>
@@ -63,6 +66,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.card,
   },
+  // In a column, a phone would squeeze "99+" into the icon's width.
+  icon: { flexDirection: 'row' },
   badge: { top: -6, left: 17 },
   label: { fontSize: 11, fontWeight: '600' },
+  condensed: { fontSize: 10, letterSpacing: -0.4 },
 });

@@ -26,7 +26,7 @@ export function Benefits(): ReactElement {
   return (
     <Card flush>
       <View style={styles.heading}>
-        <View style={styles.sparkles}>
+        <View aria-hidden style={styles.sparkles}>
           <Icon name="sparkles" size={112} color={colors.onPrimary} />
         </View>
         <Label variant="title" level={2} style={styles.onHeading}>

@@ -4,9 +4,9 @@ import { useStats } from '../../api/statsApi';
 import { useHouse } from '../../hooks/useHouse';
 import { t } from '../../locales';
 import { SyncStatus } from '../sync/SyncStatus';
-import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
+import { HeaderButton } from '../ui/HeaderButton';
 import { NotLoaded } from '../ui/Loaded';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
@@ -41,9 +41,7 @@ export function StatsReport(): ReactElement {
         scroll={false}
         actions={
           stats && (
-            <Button
-              compact
-              variant="frosted"
+            <HeaderButton
               icon="share-outline"
               label={t('common.share')}
               loading={!!sharing}

@@ -76,7 +76,7 @@ const createStyles = ({ colors, dark, textScale, type }: Theme): CSSProperties =
   flex: 1,
   width: 0,
   alignSelf: 'stretch',
-  padding: '0 8px 0 14px',
+  padding: '12px 8px 12px 14px',
   border: 0,
   outline: 0,
   background: 'none',

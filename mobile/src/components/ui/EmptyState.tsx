@@ -15,7 +15,7 @@ export interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps): ReactElement {
-  const { colors, shadow } = useTheme();
+  const { colors, shadow, textScale } = useTheme();
   return (
     <View style={styles.empty}>
       <View style={[styles.halo, { backgroundColor: colors.card, boxShadow: shadow.card }]}>
@@ -24,7 +24,7 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
       <Label variant="heading" level={2} align="center">
         {title}
       </Label>
-      <Label tone="muted" align="center" style={styles.message}>
+      <Label tone="muted" align="center" style={{ maxWidth: 300 * textScale }}>
         {message}
       </Label>
       {action && <Button {...action} style={styles.action} />}
@@ -35,6 +35,5 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
 const styles = StyleSheet.create({
   empty: { alignItems: 'center', gap: space.sm, paddingVertical: space.xl },
   halo: { padding: space.sm, marginBottom: space.sm, borderRadius: radius.pill },
-  message: { maxWidth: 300 },
   action: { marginTop: space.md, minWidth: 180 },
 });

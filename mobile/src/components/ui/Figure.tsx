@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { growth } from '../../theme';
 import { Label, type LabelProps } from './Label';
 
 /** Whether an amount needs more room than most, if it is to stay on one line of a narrow phone. */
@@ -13,7 +12,7 @@ export function Figure({ text, tone }: { text: string; tone?: LabelProps['tone']
     <Label
       numeric
       variant={isLongAmount(text) ? 'title' : 'display'}
-      maxFontSizeMultiplier={growth.display}
+
       tone={tone}
     >
       {text}

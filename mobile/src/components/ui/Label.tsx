@@ -72,7 +72,7 @@ const createStyles = ({ type }: Theme) =>
   StyleSheet.create({
     ...type,
     // In a browser, one long word would otherwise widen its line past the screen.
-    contained: { minWidth: 0, maxWidth: '100%' },
+    contained: Platform.select({ web: { minWidth: 0, maxWidth: '100%' }, default: {} }),
     numeric: { fontVariant: ['tabular-nums'] },
     center: { textAlign: 'center' },
     right: { textAlign: 'right' },

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { radius, space, useTheme, type Tone } from '../../theme';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -31,6 +31,11 @@ export function Notice({
   action,
 }: NoticeProps): ReactElement | null {
   const { soft, fill } = useTheme().colors[tone];
+  useEffect(() => {
+    // iOS has no live regions.
+    if (message && tone === 'danger' && Platform.OS === 'ios')
+      AccessibilityInfo.announceForAccessibility(message);
+  }, [message, tone]);
   if (!message) return null;
   return (
     <View

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { t } from '../../locales';
-import { radius, space } from '../../theme';
+import { radius, space, useTheme } from '../../theme';
 import { Field, useInputBox, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
 import { Label } from './Label';
@@ -30,6 +30,7 @@ export function PickerField({
   onPress,
   ...field
 }: PickerFieldProps): ReactElement {
+  const { cramped } = useTheme();
   const box = useInputBox(field);
   return (
     <Field {...field}>
@@ -44,7 +45,11 @@ export function PickerField({
           style={styles.face}
         >
           {leading}
-          <Label numberOfLines={1} tone={text ? undefined : 'muted'} style={styles.text}>
+          <Label
+            numberOfLines={cramped ? 2 : 1}
+            tone={text ? undefined : 'muted'}
+            style={styles.text}
+          >
             {text ?? placeholder}
           </Label>
           {!action && <Icon name={icon} size={16} tone="muted" />}

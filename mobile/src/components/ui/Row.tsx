@@ -107,6 +107,6 @@ const createStyles = ({ gutter, largeText, radius, space }: Theme) =>
       marginLeft: 'auto',
       maxWidth: largeText ? '100%' : '50%',
       paddingRight: space.md,
-      paddingVertical: space.xs,
+      paddingVertical: largeText ? space.sm : 0,
     },
   });

@@ -5,17 +5,22 @@ import { Label } from './Label';
 import type { RowProps } from './Row';
 import { textRoom } from './textRoom';
 
+/** Holds a date and a short name. */
+const BYLINE = 88;
+
 interface LineProps {
   /** The least width for the text. A figure that leaves less moves under it, and is never cut. */
   room: number;
   figure: ReactNode;
+  /** Puts the figure beside the middle of the text, not its first line. */
+  centred?: boolean;
   children: ReactNode;
 }
 
-export function Line({ room, figure, children }: LineProps): ReactElement {
+export function Line({ room, figure, centred, children }: LineProps): ReactElement {
   const flexBasis = room * useTheme().textScale;
   return (
-    <View style={styles.line}>
+    <View style={[styles.line, centred && styles.centred]}>
       <View style={[styles.text, { flexBasis }]}>{children}</View>
       <View style={styles.figure}>{figure}</View>
     </View>
@@ -25,7 +30,9 @@ export function Line({ room, figure, children }: LineProps): ReactElement {
 export function RowText(row: RowProps): ReactElement {
   const { type } = useTheme();
   const titleRoom = textRoom(row.title, type.strong.fontSize);
-  const subtitleRoom = textRoom(row.subtitle ?? '', type.small.fontSize);
+  const subtitleRoom = row.subtitle
+    ? Math.max(textRoom(row.subtitle, type.small.fontSize), BYLINE)
+    : 0;
   const title = (
     <Label
       variant="strong"
@@ -82,6 +89,7 @@ export function RowText(row: RowProps): ReactElement {
   return (
     <View style={styles.column}>
       <Line
+        centred
         room={Math.max(titleRoom, subtitleRoom)}
         figure={
           <>
@@ -101,7 +109,8 @@ export function RowText(row: RowProps): ReactElement {
 const styles = StyleSheet.create({
   column: { flex: 1, gap: 1 },
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-  text: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', gap: 1 },
+  centred: { alignItems: 'center' },
+  text: { flexGrow: 1, flexShrink: 1, gap: 1 },
   figure: { marginLeft: 'auto', maxWidth: '100%' },
   // On the subtitle's baseline.
   caption: { paddingTop: 2 },

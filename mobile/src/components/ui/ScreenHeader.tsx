@@ -54,7 +54,7 @@ export function ScreenHeader({ title, eyebrow, actions }: ScreenHeaderProps): Re
         <Label
           variant={!pushed ? 'display' : title.length > LONG_TITLE ? 'heading' : 'title'}
           level={1}
-          maxFontSizeMultiplier={growth.display}
+          maxFontSizeMultiplier={title.length > LONG_TITLE ? growth.display : undefined}
         >
           {title}
         </Label>

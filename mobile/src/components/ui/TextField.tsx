@@ -78,7 +78,7 @@ export function TextField({
   );
 }
 
-const createStyles = ({ colors, space, type }: Theme) =>
+const createStyles = ({ colors, space, textScale, type }: Theme) =>
   StyleSheet.create({
     leading: { paddingLeft: 14 },
     input: {
@@ -94,5 +94,9 @@ const createStyles = ({ colors, space, type }: Theme) =>
       outlineWidth: 0,
     },
     afterLeading: { paddingLeft: space.sm },
-    multiline: { minHeight: 96, lineHeight: type.body.lineHeight, textAlignVertical: 'top' },
+    multiline: {
+      minHeight: 96 * textScale,
+      lineHeight: type.body.lineHeight,
+      textAlignVertical: 'top',
+    },
   });

@@ -9,7 +9,7 @@ import { useBillActions } from '../../components/bills/useBillActions';
 import { WithBill } from '../../components/bills/WithBill';
 import { PhotoThumb } from '../../components/photos/PhotoThumb';
 import { Button } from '../../components/ui/Button';
-import { EditButton } from '../../components/ui/EditButton';
+import { HeaderButton } from '../../components/ui/HeaderButton';
 import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
 import { toastError } from '../../components/ui/toast';
@@ -27,7 +27,9 @@ function BillDetail({ bill }: { bill: Bill }): ReactElement {
   const review = toSplit && reviewReason(bill.ownSplit, bill.amountMinor, activeIds);
 
   const edit = !bill.deleted && !bill.paidAt && (
-    <EditButton
+    <HeaderButton
+      icon="create-outline"
+      label={t('common.edit')}
       spokenLabel={t('bills.editor.editTitle')}
       onPress={() => navigation.navigate('BillEditor', params)}
     />

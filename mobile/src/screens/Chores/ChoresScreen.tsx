@@ -5,7 +5,7 @@ import { useAbsences, useChores } from '../../api/choresApi';
 import { ChoreBoard } from '../../components/chores/ChoreBoard';
 import { TabScreen } from '../../components/home/TabScreen';
 import { PermissionRow } from '../../components/notifications/PermissionRow';
-import { Button } from '../../components/ui/Button';
+import { HeaderButton } from '../../components/ui/HeaderButton';
 import { IconButton } from '../../components/ui/IconButton';
 import { Loaded } from '../../components/ui/Loaded';
 import { ScrollBody } from '../../components/ui/ScrollBody';
@@ -33,9 +33,7 @@ export function ChoresScreen(): ReactElement {
   // Adding is rare, and a floating button would cover a row's Done.
   const actions = (
     <View style={styles.actions}>
-      <Button
-        compact
-        variant="frosted"
+      <HeaderButton
         icon="airplane-outline"
         label={t('chores.away.action')}
         onPress={() => navigation.navigate('Away')}

@@ -2,7 +2,7 @@ import { mayChangeExpense } from '@evenhouse/core/expenses/people';
 import type { ReactElement } from 'react';
 import { useExpense } from '../../api/expensesApi';
 import { ExpenseDetails } from '../../components/expenses/ExpenseDetails';
-import { EditButton } from '../../components/ui/EditButton';
+import { HeaderButton } from '../../components/ui/HeaderButton';
 import { Loaded } from '../../components/ui/Loaded';
 import { Screen } from '../../components/ui/Screen';
 import { useHouse } from '../../hooks/useHouse';
@@ -21,7 +21,11 @@ export function ExpenseDetailScreen(): ReactElement {
       onRefresh={query.refetch}
       actions={
         editable && (
-          <EditButton onPress={() => navigation.navigate('ExpenseEditor', { expenseId })} />
+          <HeaderButton
+            icon="create-outline"
+            label={t('common.edit')}
+            onPress={() => navigation.navigate('ExpenseEditor', { expenseId })}
+          />
         )
       }
     >

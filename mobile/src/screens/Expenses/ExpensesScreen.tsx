@@ -4,7 +4,7 @@ import { FeedRow } from '../../components/expenses/FeedRow';
 import { useExpenseFeed, type FeedEntry } from '../../components/expenses/useExpenseFeed';
 import { TabScreen } from '../../components/home/TabScreen';
 import { FirstSteps } from '../../components/houses/FirstSteps';
-import { Button } from '../../components/ui/Button';
+import { HeaderButton } from '../../components/ui/HeaderButton';
 import { ScreenList } from '../../components/ui/ScreenList';
 import { formatMonth, t } from '../../locales';
 import { useAppNavigation } from '../../navigation';
@@ -36,9 +36,7 @@ export function ExpensesScreen(): ReactElement {
     <TabScreen
       title={t('common.tabs.Expenses')}
       action={
-        <Button
-          compact
-          variant="frosted"
+        <HeaderButton
           icon="search"
           label={t('common.search')}
           spokenLabel={t('expenses.search.title')}

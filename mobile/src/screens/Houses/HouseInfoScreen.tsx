@@ -6,8 +6,8 @@ import { HouseDetails } from '../../components/houses/HouseDetails';
 import { InviteCodeCard } from '../../components/houses/InviteCodeCard';
 import { LeaveSheet } from '../../components/houses/LeaveSheet';
 import { MemberList } from '../../components/houses/MemberList';
-import { EditButton } from '../../components/ui/EditButton';
 import { Group } from '../../components/ui/Group';
+import { HeaderButton } from '../../components/ui/HeaderButton';
 import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
 import { useHouse } from '../../hooks/useHouse';
@@ -26,7 +26,15 @@ export function HouseInfoScreen(): ReactElement {
       eyebrow={t('houses.info.title')}
       title={house.name}
       onRefresh={() => refetchResources(['house', 'members'])}
-      actions={isAdmin && <EditButton onPress={() => navigate('HouseEditor')} />}
+      actions={
+        isAdmin && (
+          <HeaderButton
+            icon="create-outline"
+            label={t('common.edit')}
+            onPress={() => navigate('HouseEditor')}
+          />
+        )
+      }
     >
       <InviteCodeCard />
       <MemberList />

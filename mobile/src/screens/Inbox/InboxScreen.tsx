@@ -2,8 +2,8 @@ import { listNotifications, type AppNotification } from '@evenhouse/core/contrac
 import type { ReactElement } from 'react';
 import { markRead } from '../../api/notificationsApi';
 import { InboxRow } from '../../components/notifications/InboxRow';
-import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { HeaderButton } from '../../components/ui/HeaderButton';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenList } from '../../components/ui/ScreenList';
 import { toastError } from '../../components/ui/toast';
@@ -27,7 +27,11 @@ export function InboxScreen(): ReactElement {
       scroll={false}
       actions={
         hasUnread && (
-          <Button compact variant="frosted" label={t('inbox.markAllRead')} onPress={markAllRead} />
+          <HeaderButton
+            icon="checkmark-done"
+            label={t('inbox.markAllRead')}
+            onPress={markAllRead}
+          />
         )
       }
     >
@@ -43,7 +47,7 @@ export function InboxScreen(): ReactElement {
             message={t('inbox.emptyMessage')}
             action={{
               label: t('inbox.chooseNotices'),
-              variant: 'tinted',
+              variant: 'frosted',
               onPress: () => navigation.navigate('Settings'),
             }}
           />
