@@ -43,9 +43,14 @@ export function formatDay(
   return format(`${day}T12:00:00Z`, style, 'UTC');
 }
 
+// A list asks for the month of every loaded row each time that it gains a page.
+const monthNames: Record<string, string> = {};
+
 /** The month of a `YYYY-MM` or a `YYYY-MM-DD`: "September 2027", "Sep 2027", "Sep" or "S". */
 export function formatMonth(month: string, style: keyof typeof MONTH_STYLES = 'long'): string {
-  return format(`${month.slice(0, 7)}-15T12:00:00Z`, MONTH_STYLES[style], 'UTC');
+  const yearAndMonth = month.slice(0, 7);
+  const key = `${currentLocale()} ${style} ${yearAndMonth}`;
+  return (monthNames[key] ??= format(`${yearAndMonth}-15T12:00:00Z`, MONTH_STYLES[style], 'UTC'));
 }
 
 /** The time of day, on the device's clock unless a zone is named. */
