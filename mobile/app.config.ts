@@ -13,6 +13,10 @@ const firebasePlugins =
     ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics']
     : [];
 
+const prompts = (photos: string, camera: string): Record<string, object> => ({
+  ios: { NSPhotoLibraryUsageDescription: photos, NSCameraUsageDescription: camera },
+});
+
 const config: ExpoConfig = {
   name: 'Evenhouse',
   slug: 'evenhouse',
@@ -35,6 +39,25 @@ const config: ExpoConfig = {
     },
   },
   web: { favicon: './assets/logo.png', output: 'single' },
+  // iOS shows these itself, so they cannot come from the app's catalogs.
+  locales: {
+    es: prompts(
+      'Evenhouse adjunta las fotos que elijas a los gastos, las facturas y el chat.',
+      'Evenhouse usa la cámara para fotografiar recibos y facturas.',
+    ),
+    fr: prompts(
+      'Evenhouse joint les photos choisies aux dépenses, aux factures et aux messages.',
+      'Evenhouse utilise l’appareil photo pour photographier les reçus et les factures.',
+    ),
+    de: prompts(
+      'Evenhouse hängt die Fotos, die du auswählst, an Ausgaben, Rechnungen und Nachrichten an.',
+      'Evenhouse nutzt die Kamera, um Belege und Rechnungen zu fotografieren.',
+    ),
+    tr: prompts(
+      'Evenhouse, seçtiğin fotoğrafları harcamalara, faturalara ve sohbete ekler.',
+      'Evenhouse, fiş ve faturaların fotoğrafını çekmek için kamerayı kullanır.',
+    ),
+  },
   plugins: [
     [
       'expo-splash-screen',

@@ -1,7 +1,7 @@
 export const balances = {
   title: 'Salden',
   nets: 'Aktueller Stand',
-  netsNote: 'Tippe auf einen Namen, um zu sehen, warum.',
+  netsNote: 'Tippe für Details auf einen Namen.',
   youLabel: '%{name} (du)',
   unsent: {
     one: '%{count} Ausgabe von dir ist noch nicht gesendet und zählt hier noch nicht.',

@@ -101,8 +101,8 @@ export const chores = {
     deleted: '„%{chore}“ wurde gelöscht.',
   },
   away: {
-    action: 'Abwesend',
-    title: 'Abwesenheiten',
+    action: 'Urlaub',
+    title: 'Urlaub und Reisen',
     intro: 'Das Rad überspringt dich bei jedem Dienst, der in deine Abwesenheit fällt.',
     who: 'Wer ist weg',
     firstDay: 'Erster Tag',

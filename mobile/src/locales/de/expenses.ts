@@ -29,8 +29,8 @@ export const expenses = {
     settleUp: 'Ausgleichen',
     stats: 'Statistik',
     history: 'Verlauf',
-    why: 'Warum?',
-    whySpoken: 'Warum dieser Saldo?',
+    why: 'Wieso?',
+    whySpoken: 'Wieso dieser Saldo?',
   },
   row: {
     paid: '%{date} · von %{name}',
@@ -38,7 +38,7 @@ export const expenses = {
     received: '%{date} · Erstattung an %{name}',
     youReceived: '%{date} · Erstattung an dich',
     lent: '%{amount} ausgelegt',
-    share: 'dein Teil %{amount}',
+    share: 'Anteil %{amount}',
     getBack: '%{amount} für dich',
     passOn: '%{amount} an andere',
     onlyYou: 'nur für dich',
@@ -67,10 +67,10 @@ export const expenses = {
       shares: 'Nimm Nächte, Portionen oder Zimmergrößen als Anteile.',
     },
     summaries: {
-      equal: { one: 'Alles für %{count} Person', other: 'Gleichmäßig auf %{count} Personen' },
+      equal: { one: 'Alles für %{count} Person', other: 'Gleich auf %{count} Personen' },
       exact: {
-        one: 'Fester Betrag für %{count} Person',
-        other: 'Feste Beträge für %{count} Personen',
+        one: 'Betrag für %{count} Person',
+        other: 'Beträge für %{count} Personen',
       },
       shares: { one: 'Alle Anteile für %{count} Person', other: 'Anteilig auf %{count} Personen' },
     },

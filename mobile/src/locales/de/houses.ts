@@ -34,7 +34,7 @@ export const houses = {
     signedOutTitle: 'Du bist in eine WG eingeladen',
     signedOut:
       'Mit Evenhouse teilen WGs ihre Ausgaben, wechseln sich bei Aufgaben ab und behalten Rechnungen im Blick.',
-    signUp: 'Konto erstellen und beitreten',
+    signUp: 'Registrieren und beitreten',
     signIn: 'Anmelden und beitreten',
     visible: 'Die WG sieht deinen Namen, dein Profilfoto und deine Zahlungsdaten.',
     claim:

@@ -15,7 +15,7 @@ export const imports = {
   dateQuestion: 'Was bedeutet „%{text}“?',
   people: 'Wer ist wer',
   unlisted: 'Personen ohne Spalte',
-  matchNew: 'Neues Mitglied, nur mit Namen',
+  matchNew: 'Neu, nur mit Namen',
   matchNewDetail: 'Lade die Person später auf ihren Platz ein',
   matchFormer: 'Schon ausgezogen',
   net: 'Saldo %{net}',

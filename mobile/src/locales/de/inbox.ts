@@ -22,7 +22,7 @@ export const inbox = {
     expenseHint: 'Kosten und Zahlungen, die dich betreffen',
   },
   permission: {
-    turnOn: 'Erinnerungen einschalten',
+    turnOn: 'Erinnern lassen',
     turnOnHint: 'Verpasse keine Dienste, Rechnungen und Nachrichten.',
     blocked: 'Mitteilungen sind aus',
     blockedOnPhone:

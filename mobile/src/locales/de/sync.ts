@@ -1,6 +1,6 @@
 export const sync = {
   offline: 'Offline · Stand: %{ago}',
-  slow: 'Wird aktualisiert · Stand: %{ago}',
+  slow: 'Lädt · Stand: %{ago}',
   needsConnection: 'Dafür brauchst du eine Verbindung. Versuch es erneut, wenn du online bist.',
   storageFull: 'Das ließ sich nicht speichern, weil der Speicher dieses Geräts voll ist.',
   pending: 'Ausstehend',
