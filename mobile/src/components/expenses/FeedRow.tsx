@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../navigation';
 import { space } from '../../theme';
@@ -7,7 +7,7 @@ import { ExpenseRow } from './ExpenseRow';
 import type { FeedEntry } from './useExpenseFeed';
 
 /** A stored expense opens its details; one that is still in the outbox opens the editor. */
-export function FeedRow({ entry }: { entry: FeedEntry }): ReactElement {
+function EntryRow({ entry }: { entry: FeedEntry }): ReactElement {
   const navigation = useAppNavigation();
   const open = (): void =>
     entry.item
@@ -29,6 +29,12 @@ export function FeedRow({ entry }: { entry: FeedEntry }): ReactElement {
     </>
   );
 }
+
+// The list draws again on every fetch and outbox change, and most of its rows stay as they are.
+export const FeedRow = memo(
+  EntryRow,
+  ({ entry: before }, { entry }) => before.expense === entry.expense && before.item === entry.item,
+);
 
 const styles = StyleSheet.create({
   state: { paddingHorizontal: space.lg, paddingBottom: space.sm },
