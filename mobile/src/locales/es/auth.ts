@@ -29,7 +29,7 @@ export const auth = {
     otherAddress: 'Usar otra dirección',
   },
   reset: {
-    title: 'Restablecer contraseña',
+    title: 'Recuperar acceso',
     intro: 'Escribe el correo de tu cuenta y te enviaremos un código.',
     send: 'Enviar código',
     save: 'Guardar y entrar',

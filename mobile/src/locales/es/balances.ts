@@ -11,8 +11,8 @@ export const balances = {
   transfer: '%{from} paga a %{to}',
   tapToPay: 'Toca para ver cómo pagar',
   tapToRemind: 'Toca para recordar o perdonar',
-  markPaid: 'Marcar pagado',
-  markPaidFor: 'Marcar pagado: %{from} paga %{amount} a %{to}',
+  markPaid: 'Ya se pagó',
+  markPaidFor: 'Ya se pagó: %{from} paga %{amount} a %{to}',
   simplified:
     'Las deudas de toda la casa se compensan para hacer menos transferencias, así que quizá pagues a alguien que nunca pagó por ti. Al final, todo el mundo queda a cero.',
   allSettledTitle: 'Cuentas saldadas',

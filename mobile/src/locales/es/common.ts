@@ -43,7 +43,7 @@ export const common = {
   tabs: {
     Expenses: 'Gastos',
     Chores: 'Tareas',
-    Todos: 'Pendientes',
+    Todos: 'Por hacer',
     Bills: 'Facturas',
     Chat: 'Chat',
   },

@@ -29,12 +29,12 @@ export const expenses = {
     settleUp: 'Saldar',
     stats: 'Gráficos',
     history: 'Historial',
-    why: '¿Por qué?',
-    whySpoken: '¿Por qué este saldo?',
+    why: 'Detalle',
+    whySpoken: 'Detalle del saldo',
   },
   row: {
     paid: '%{date} · Pagó %{name}',
-    youPaid: '%{date} · Pagaste tú',
+    youPaid: '%{date} · Pagaste',
     received: '%{date} · Reembolso a %{name}',
     youReceived: '%{date} · Te reembolsaron',
     lent: 'prestaste %{amount}',
@@ -66,14 +66,14 @@ export const expenses = {
       shares: 'Reparte por noches, raciones o tamaño de habitación.',
     },
     summaries: {
-      equal: { one: 'Todo para %{count} persona', other: 'Por igual entre %{count} personas' },
+      equal: { one: 'Todo para %{count} persona', other: 'Por igual entre %{count}' },
       exact: {
-        one: 'Importe exacto para %{count} persona',
-        other: 'Importes exactos para %{count} personas',
+        one: 'Importe para %{count} persona',
+        other: 'Por importes entre %{count}',
       },
       shares: {
-        one: 'Todas las partes para %{count} persona',
-        other: 'Por partes entre %{count} personas',
+        one: 'Todo para %{count} persona',
+        other: 'Por partes entre %{count}',
       },
     },
     complete: {

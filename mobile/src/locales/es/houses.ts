@@ -13,7 +13,7 @@ export const houses = {
     newTitle: 'Nueva casa',
     createHint: 'Prepara tu casa e invita al resto.',
     join: 'Unirme con código',
-    joinHint: 'Pide a alguien de la casa los seis caracteres de «Info de la casa».',
+    joinHint: 'Pide el código de seis caracteres: está en «Info de la casa».',
   },
   fields: {
     name: 'Nombre de la casa',

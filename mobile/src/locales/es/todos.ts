@@ -1,7 +1,7 @@
 export const todos = {
   quickAdd: 'Añadir pendiente',
   addWithDetails: 'Añadir con persona o fecha',
-  open: 'Por hacer',
+  open: 'Pendientes',
   completed: 'Completados',
   emptyTitle: 'Nada pendiente',
   emptyMessage:

@@ -102,7 +102,7 @@ export const chores = {
     deleted: 'Corvée « %{chore} » supprimée.',
   },
   away: {
-    action: 'Absences',
+    action: 'Pas là',
     title: 'Absences',
     intro: 'La roue saute tous tes tours qui tombent pendant ton absence.',
     who: 'Qui s’absente',
@@ -112,7 +112,7 @@ export const chores = {
     added: 'Absence ajoutée.',
     emptyTitle: 'Aucune absence prévue',
     now: 'En cours',
-    planned: 'Prévue',
+    planned: 'À venir',
     span: 'Du %{first} au %{last}',
     cancelSpoken: 'Annuler l’absence : %{name}. %{span}',
     cancelled: 'Absence annulée.',

@@ -14,7 +14,7 @@ export const common = {
   remove: 'Retirer',
   retry: 'Réessayer',
   save: 'Enregistrer',
-  search: 'Rechercher',
+  search: 'Chercher',
   share: 'Partager',
   undo: 'Annuler',
   you: 'Toi',

@@ -29,8 +29,8 @@ export const expenses = {
     settleUp: 'Régler',
     stats: 'Stats',
     history: 'Historique',
-    why: 'Pourquoi ?',
-    whySpoken: 'Pourquoi ce solde ?',
+    why: 'Détail',
+    whySpoken: 'Détail du solde',
   },
   row: {
     paid: '%{date} · %{name} a payé',
@@ -68,14 +68,14 @@ export const expenses = {
       shares: 'Compte en nuits, en portions ou en mètres carrés.',
     },
     summaries: {
-      equal: { one: 'Tout pour %{count} personne', other: 'À égalité entre %{count} personnes' },
+      equal: { one: 'Tout pour %{count} personne', other: '%{count} parts égales' },
       exact: {
-        one: 'Montant exact pour %{count} personne',
-        other: 'Montants exacts pour %{count} personnes',
+        one: 'Montant pour %{count} personne',
+        other: '%{count} montants exacts',
       },
       shares: {
-        one: 'Toutes les parts pour %{count} personne',
-        other: 'Par parts entre %{count} personnes',
+        one: 'Tout pour %{count} personne',
+        other: 'Par parts, %{count} personnes',
       },
     },
     complete: {

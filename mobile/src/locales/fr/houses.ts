@@ -1,7 +1,7 @@
 export const houses = {
   memberCount: { one: '%{count} membre', other: '%{count} membres' },
   picker: {
-    title: 'Tes colocations',
+    title: 'Colocations',
     greeting: 'Salut %{name}',
     emptyTitle: 'On emménage ?',
     empty: 'Une personne crée la coloc, et les autres la rejoignent avec son code.',

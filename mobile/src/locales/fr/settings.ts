@@ -1,7 +1,7 @@
 export const settings = {
   title: 'Réglages',
   profile: {
-    changePhoto: 'Changer de photo de profil',
+    changePhoto: 'Changer de photo',
     changeName: 'Changer de nom',
   },
   account: 'Compte',
