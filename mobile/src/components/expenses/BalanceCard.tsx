@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { useHouse } from '../../hooks/useHouse';
 import { t } from '../../locales';
 import { useAppNavigation } from '../../navigation';
-import { space } from '../../theme';
+import { space, useTheme } from '../../theme';
 import { Button } from '../ui/Button';
 import { Figure } from '../ui/Figure';
 import { Group } from '../ui/Group';
+import type { IconName } from '../ui/Icon';
 import { Label } from '../ui/Label';
 
 function standingOf(netMinor: number | undefined): 'unknown' | 'even' | 'owed' | 'owing' {
@@ -23,6 +24,8 @@ export function BalanceCard({ netMinor }: { netMinor: number | undefined }): Rea
   const navigation = useAppNavigation();
   const standing = standingOf(netMinor);
   const figure = netMinor === undefined ? '–' : money(Math.abs(netMinor));
+  const { cramped } = useTheme();
+  const ifRoom = (icon: IconName): IconName | undefined => (cramped ? undefined : icon);
   const link = { compact: true, variant: 'plain', style: styles.link } as const;
   return (
     <Group>
@@ -43,20 +46,20 @@ export function BalanceCard({ netMinor }: { netMinor: number | undefined }): Rea
       <View style={styles.links}>
         <Button
           {...link}
-          icon="help-circle-outline"
+          icon={ifRoom('help-circle-outline')}
           label={t('expenses.balance.why')}
           spokenLabel={t('expenses.balance.whySpoken')}
           onPress={() => navigation.navigate('Statement', { userId: me.userId })}
         />
         <Button
           {...link}
-          icon="time-outline"
+          icon={ifRoom('time-outline')}
           label={t('expenses.balance.history')}
           onPress={() => navigation.navigate('History')}
         />
         <Button
           {...link}
-          icon="stats-chart-outline"
+          icon={ifRoom('stats-chart-outline')}
           label={t('expenses.balance.stats')}
           onPress={() => navigation.navigate('Stats')}
         />

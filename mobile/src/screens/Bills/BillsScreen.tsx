@@ -41,6 +41,7 @@ export function BillsScreen(): ReactElement {
             </>
           )
         }
+        footer={bills.data && unpaid.length === 0 && <PermissionRow />}
         empty={
           <EmptyState
             icon="receipt-outline"
