@@ -29,7 +29,7 @@ test('a German phone is spoken to in German, by the server too', async ({ server
   await field(page, 'Einladungscode').fill('000000');
   await expect(page.getByRole('alert')).toContainText('Der Code ist ungültig.');
   await field(page, 'Einladungscode').fill(house.inviteCode);
-  await expect(balanceCard(page)).toContainText('Du bist mit allen quitt');
+  await expect(balanceCard(page)).toContainText('Du bist quitt');
 
   const notices = await watchSystemNotices(page);
   const everyone = (await ana.call(getBalances)).nets.map(({ userId }) => ({ id: userId }));

@@ -24,7 +24,7 @@ export const expenses = {
   balance: {
     owed: 'Du bekommst',
     owing: 'Du schuldest',
-    even: 'Du bist mit allen quitt',
+    even: 'Du bist quitt',
     unknown: 'Dein Saldo ist noch nicht geladen',
     settleUp: 'Ausgleichen',
     stats: 'Statistik',

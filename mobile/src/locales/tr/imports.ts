@@ -15,7 +15,7 @@ export const imports = {
   dateQuestion: '“%{text}” hangi tarih?',
   people: 'Kim kimdir',
   unlisted: 'Sütunu olmayan kişiler',
-  matchNew: 'Yeni üye, yalnızca adıyla',
+  matchNew: 'Yeni üye (hesapsız)',
   matchNewDetail: 'Yerini devralması için sonra davet et',
   matchFormer: 'Evden taşınmış biri',
   net: 'Net %{net}',

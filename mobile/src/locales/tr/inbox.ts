@@ -1,6 +1,6 @@
 export const inbox = {
   title: 'Bildirimler',
-  markAllRead: 'Tümünü okundu say',
+  markAllRead: 'Tümü okundu',
   unread: 'Yeni',
   emptyTitle: 'Yeni bir şey yok',
   emptyMessage:

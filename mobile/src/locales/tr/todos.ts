@@ -5,7 +5,7 @@ export const todos = {
   completed: 'Tamamlananlar',
   emptyTitle: 'Yapılacak bir şey yok',
   emptyMessage: 'Sabun mu bitti? Ampul mü patladı? Yukarıya ekle, kim yaparsa işaretlesin.',
-  forYou: 'Sen yapacaksın',
+  forYou: 'Sende',
   forName: '%{name} yapacak',
   doneByYou: 'Sen yaptın, %{ago}',
   doneByName: '%{name} yaptı, %{ago}',
