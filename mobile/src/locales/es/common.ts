@@ -22,7 +22,7 @@ export const common = {
   today: 'Hoy',
   tomorrow: 'Mañana',
   yesterday: 'Ayer',
-  justNow: 'ahora mismo',
+  justNow: 'ahora',
   minutesAgo: { one: 'hace %{count} min', other: 'hace %{count} min' },
   hoursAgo: { one: 'hace %{count} hora', other: 'hace %{count} horas' },
   daysAgo: { one: 'hace %{count} día', other: 'hace %{count} días' },

@@ -1,6 +1,6 @@
 export const inbox = {
   title: 'Avisos',
-  markAllRead: 'Marcar leídos',
+  markAllRead: 'Marcar todo como leído',
   unread: 'Nuevo',
   emptyTitle: 'Nada nuevo',
   emptyMessage:

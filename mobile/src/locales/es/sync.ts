@@ -1,6 +1,6 @@
 export const sync = {
-  offline: 'Sin conexión · sincronizado %{ago}',
-  slow: 'Actualizando · sincronizado %{ago}',
+  offline: 'Sin conexión · datos de %{ago}',
+  slow: 'Actualizando · datos de %{ago}',
   needsConnection: 'Para esto necesitas conexión. Vuelve a intentarlo cuando la tengas.',
   storageFull: 'No se pudo guardar porque no queda espacio en este dispositivo.',
   pending: 'En espera',

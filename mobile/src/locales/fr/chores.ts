@@ -34,7 +34,7 @@ export const chores = {
     away: '%{name} (absence)',
   },
   catchUp: 'Passer au %{date}',
-  caughtUp: '%{chore} : à faire désormais pour le %{date}.',
+  caughtUp: '%{chore} : à faire pour le %{date} désormais.',
   handOver: 'Céder',
   handOverTitle: 'Céder ce tour',
   handOverHint: 'Seul le tour du %{date} change de main. L’ordre reste le même.',
@@ -102,7 +102,7 @@ export const chores = {
     deleted: 'Corvée « %{chore} » supprimée.',
   },
   away: {
-    action: 'Pas là',
+    action: 'Absences',
     title: 'Absences',
     intro: 'La roue saute tous tes tours qui tombent pendant ton absence.',
     who: 'Qui s’absente',

@@ -14,7 +14,7 @@ export const common = {
   remove: 'Retirer',
   retry: 'Réessayer',
   save: 'Enregistrer',
-  search: 'Chercher',
+  search: 'Rechercher',
   share: 'Partager',
   undo: 'Annuler',
   you: 'Toi',

@@ -1,6 +1,6 @@
 export const inbox = {
   title: 'Activité',
-  markAllRead: 'J’ai tout lu',
+  markAllRead: 'Tout marquer comme lu',
   unread: 'Nouveau',
   emptyTitle: 'Rien de nouveau',
   emptyMessage:
