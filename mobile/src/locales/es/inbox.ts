@@ -1,6 +1,6 @@
 export const inbox = {
   title: 'Avisos',
-  markAllRead: 'Marcar todo como leído',
+  markAllRead: 'Marcar leídos',
   unread: 'Nuevo',
   emptyTitle: 'Nada nuevo',
   emptyMessage:

@@ -1,6 +1,6 @@
 export const inbox = {
   title: 'Activité',
-  markAllRead: 'Tout marquer comme lu',
+  markAllRead: 'J’ai tout lu',
   unread: 'Nouveau',
   emptyTitle: 'Rien de nouveau',
   emptyMessage:
