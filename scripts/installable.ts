@@ -21,6 +21,7 @@ export async function writeServiceWorker(dir: string): Promise<void> {
     navigateFallbackDenylist: [/^\/(api|health)\b/],
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
     maximumFileSizeToCacheInBytes: 10_000_000,
+    importScripts: ['/noticeTaps.js'],
     clientsClaim: true,
     inlineWorkboxRuntime: true,
     sourcemap: false,

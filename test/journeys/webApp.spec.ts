@@ -5,6 +5,7 @@ import { serveWebApp } from '../../backend/src/middleware/webApp';
 import { startTestServer } from '../../backend/test/support/server';
 import { writeServiceWorker } from '../../scripts/installable';
 import { fromRoot } from '../../scripts/paths';
+import { spend } from '../../backend/test/support/expenses';
 import { expect, test as journey } from '../support/journey';
 
 /** Serves a copy of the export, which a test may turn into a new release. */
@@ -56,4 +57,32 @@ test('a new release waits for the next start, then takes over', async ({ open, r
 
   await page.reload({ waitUntil: 'commit' });
   await expect(page.locator('body')).toHaveAttribute('data-release', '2');
+});
+
+test('the worker shows notices, as phone browsers demand, and a tap opens the subject', async ({
+  server,
+  open,
+}) => {
+  const house = await server.newHouse(['Ana', 'Ben']);
+  const page = await open(house.members[1], {
+    house,
+    serviceWorkers: 'allow',
+    permissions: ['notifications'],
+  });
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  const { id } = await spend(house.members[0], house.members);
+  const [worker] = page.context().serviceWorkers();
+  await expect
+    .poll(() =>
+      worker.evaluate('registration.getNotifications().then((all) => all.map((n) => n.title))'),
+    )
+    .toEqual(['Ana added “Groceries”']);
+
+  // Only a real tap may keep a worker alive or focus a window.
+  await worker.evaluate(`registration.getNotifications().then(([notification]) => {
+    const tap = new NotificationEvent('notificationclick', { notification });
+    tap.waitUntil = (work) => work.catch(() => {});
+    dispatchEvent(tap);
+  })`);
+  await expect(page).toHaveURL(`/expenses/${id}`);
 });

@@ -4,6 +4,9 @@ import type { DeviceNotice, DeviceNotifications, NoticePermission } from './devi
 // A longer timeout overflows and fires at once.
 const LONGEST_WAIT_MS = 2 ** 31 - 1;
 
+// Browsers offer service workers only on HTTPS and localhost.
+const workers: ServiceWorkerContainer | undefined = navigator.serviceWorker;
+
 const waiting = new Map<string, ReturnType<typeof setTimeout>>();
 const onDisplay = new Set<Notification>();
 const tapHandlers = new Set<(target: NoticeTarget) => void>();
@@ -13,9 +16,14 @@ function permission(): NoticePermission {
   return Notification.permission === 'default' ? 'undetermined' : Notification.permission;
 }
 
-function display({ key, title, body, target }: DeviceNotice): void {
+async function display({ key, title, body, target }: DeviceNotice): Promise<void> {
   // The tag makes two open tabs show one notice between them.
-  const notification = new Notification(title, { body, tag: key });
+  const options = { body, tag: key, data: target };
+  // Phone browsers show notices only through the worker, which Expo's dev server does not have.
+  const worker = await workers?.getRegistration();
+  if (worker?.active) return worker.showNotification(title, options);
+
+  const notification = new Notification(title, options);
   onDisplay.add(notification);
   notification.onclose = (): void => void onDisplay.delete(notification);
   notification.onclick = (): void => {
@@ -48,10 +56,19 @@ export const deviceNotifications: DeviceNotifications = {
     waiting.delete(key);
   },
 
-  dismissAll: async () => onDisplay.forEach((notification) => notification.close()),
+  async dismissAll() {
+    const ofWorker = (await (await workers?.getRegistration())?.getNotifications()) ?? [];
+    for (const notification of [...onDisplay, ...ofWorker]) notification.close();
+  },
 
   onTap(handler) {
+    const fromWorker = ({ data }: MessageEvent<{ tapped: NoticeTarget }>): void =>
+      handler(data.tapped);
     tapHandlers.add(handler);
-    return () => void tapHandlers.delete(handler);
+    workers?.addEventListener('message', fromWorker);
+    return () => {
+      tapHandlers.delete(handler);
+      workers?.removeEventListener('message', fromWorker);
+    };
   },
 };
