@@ -192,3 +192,16 @@ test('a notice opens its subject in another house, until its type is turned off'
   await expect(bubble(ana, 'Muted')).toBeInViewport();
   expect(await notices.shown()).toEqual(['Ben: Pizza?']);
 });
+
+test('a half-typed message outlasts a restart, until it is sent', async ({ server, open }) => {
+  const house = await server.newHouse(['Ana']);
+  const page = await open(house.members[0], { house, path: '/chat' });
+  await field(page, 'Message').fill('Who has the');
+  await page.reload();
+  await expect(field(page, 'Message')).toHaveValue('Who has the');
+  await press(page, 'Send');
+  await expect(bubble(page, 'Who has the')).toBeVisible();
+  await page.reload();
+  await expect(bubble(page, 'Who has the')).toBeVisible();
+  await expect(field(page, 'Message')).toHaveValue('');
+});

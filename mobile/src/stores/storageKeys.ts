@@ -7,3 +7,5 @@ export const outboxPrefix = (userId: string): string => `${userPrefix(userId)}ou
 
 /** Only an id, so it may outlast a sign-out. */
 export const houseKey = (userId: string): string => `evenhouse.house.${userId}`;
+export const draftKey = (userId: string, houseId: string): string =>
+  `${userPrefix(userId)}draft.${houseId}`;

@@ -1,7 +1,10 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useEffect } from 'react';
 import { create } from 'zustand';
 import { newClientId } from '../../api/client';
 import { discardItem, enqueue, type OutboxItem } from '../../stores/outbox';
 import { useSession } from '../../stores/session';
+import { draftKey } from '../../stores/storageKeys';
 
 interface Draft {
   text: string;
@@ -12,19 +15,32 @@ interface Draft {
 
 const BLANK: Draft = { text: '', photoUrl: null, replaces: undefined };
 
-// Outside the screen, so that a look into another house loses nothing that was typed.
+// Outside the screen and stored, so that neither another house nor a restart loses what was typed.
 const useDrafts = create<Record<string, Draft>>(() => ({}));
 
-const keyOf = (houseId: string): string => `${useSession.getState().user?.id} ${houseId}`;
+const keyOf = (houseId: string): string => draftKey(useSession.getState().user?.id ?? '', houseId);
 const draftOf = (houseId: string): Draft => useDrafts.getState()[keyOf(houseId)] ?? BLANK;
 
+async function restore(key: string): Promise<void> {
+  const stored = await AsyncStorage.getItem(key);
+  if (stored) useDrafts.setState((drafts) => ({ [key]: JSON.parse(stored) as Draft, ...drafts }));
+}
+
 export function useDraft(houseId: string): Draft {
+  useEffect(() => void restore(keyOf(houseId)), [houseId]);
   return useDrafts(() => draftOf(houseId));
 }
 
 export function changeDraft(houseId: string, changes: Partial<Draft>): void {
   const draft = { ...draftOf(houseId), ...changes };
-  useDrafts.setState({ [keyOf(houseId)]: draft.text || draft.photoUrl ? draft : BLANK });
+  const key = keyOf(houseId);
+  const isBlank = !draft.text && !draft.photoUrl;
+  useDrafts.setState({ [key]: isBlank ? BLANK : draft });
+  const storing = isBlank
+    ? AsyncStorage.removeItem(key)
+    : AsyncStorage.setItem(key, JSON.stringify(draft));
+  // With a full storage, the draft lasts only while the app runs.
+  storing.catch(() => undefined);
 }
 
 /** Puts a message back in the composer, ahead of whatever has been typed there since. */
