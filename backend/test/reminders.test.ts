@@ -35,6 +35,14 @@ const remindersOf = (member: TestUser) =>
 const scheduleOf = async (member: TestUser) => (await member.call(listReminders)).items;
 
 describe('a chore’s reminder', () => {
+  it('counts as read once someone has done the turn', async () => {
+    const chore = await addChore([a, b]);
+    await sweepAt('2027-03-01T08:00:00Z');
+    await tapDone(c, chore);
+    expect(await remindersOf(a)).toMatchObject([{ read: true }]);
+    expect(await noticesOf(b, 'chore_turn')).toMatchObject([{ read: false }]);
+  });
+
   it('reaches only the assignee, at 09:00, with the name and description', async () => {
     await addChore([a, b], { description: 'Paper goes out too.' });
     await sweepAt('2027-03-01T07:59:00Z');

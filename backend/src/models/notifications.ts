@@ -107,6 +107,23 @@ export function markRead(db: Db, userId: string, filter: ReadFilter, now: Date):
   );
 }
 
+/** Answers with the readers who had one unread. */
+export async function markSubjectRead(
+  db: Db,
+  houseId: string,
+  userIds: string[],
+  subjectId: string,
+  now: Date,
+): Promise<string[]> {
+  const rows = await db.many<{ userId: string }>(
+    `UPDATE notifications SET read_at = $4
+     WHERE house_id = $1 AND user_id = ANY ($2) AND subject_id = $3 AND read_at IS NULL
+     RETURNING user_id AS "userId"`,
+    [houseId, userIds, subjectId, now],
+  );
+  return rows.map(({ userId }) => userId);
+}
+
 export async function deleteSupersededRead(db: Db, userId: string): Promise<void> {
   await db.run(
     `DELETE FROM notifications n USING memberships m

@@ -9,6 +9,7 @@ import { findSuccessor, type BillRow } from '../models/bills';
 import { insertBill, saveBill, setBillDeleted, setPayment } from '../models/billWrites';
 import { activeIdsOf, billChanged, billOf, checkedSplit, presentBill } from './bills';
 import { addExpense, removeExpense } from './expenses';
+import { retireNotices } from './notices';
 import { requireActiveMembers, type HouseTx } from './writeHouse';
 
 /** The next bill, provided that nobody has edited, paid or deleted it and none follows it. */
@@ -76,6 +77,7 @@ export async function recordPayment(tx: HouseTx, id: string, payment: BillPaymen
   if (!bill.paidAt) {
     requireActiveMembers(tx, [paidBy], 'paidBy');
     await setPayment(tx.db, id, { paidBy, paidAt: tx.now, amountMinor });
+    await retireNotices(tx, id);
     await continueSeries(tx, bill);
     // So that nobody pays it a second time. A split tells them through its expense.
     if (!payment.split) {

@@ -12,6 +12,7 @@ import { AppError, assertVersion, found } from '../appError';
 import { findBill, findBillByClientId, selectUnpaidBills, type BillRow } from '../models/bills';
 import { insertBill, saveBill, setBillDeleted } from '../models/billWrites';
 import { workOutShares } from './expenseValues';
+import { retireNotices } from './notices';
 import { resolvePhoto } from './photos';
 import { remindableBill, remindWithin } from './reminders';
 import { requireActiveMembers, type HouseTx } from './writeHouse';
@@ -112,5 +113,6 @@ export async function markBillDeleted(tx: HouseTx, id: string, deleted: boolean)
     await requireRoomForBill(tx);
   }
   await setBillDeleted(tx.db, id, { deleted, touched: true });
+  if (deleted) await retireNotices(tx, id);
   return billChanged(tx, id);
 }

@@ -2,6 +2,7 @@ import { withAssignee } from '@evenhouse/core/chores/storedChore';
 import type { Chore } from '@evenhouse/core/contracts/chores';
 import { found } from '../appError';
 import { selectChores, type ChoreRow } from '../models/chores';
+import { retireNotices } from './notices';
 import { remindableChore, remindWithin } from './reminders';
 import type { HouseTx } from './writeHouse';
 
@@ -39,6 +40,10 @@ export async function changeChores(
 
   const chores = (await selectChores(tx.db, [tx.house.id])).map(withAssignee);
   const moved = chores.filter((chore) => !knownTurns.has(turnOf(chore)));
+  const openTurns = chores.map(turnOf);
+  for (const chore of before.map(withAssignee)) {
+    if (!openTurns.includes(turnOf(chore))) await retireNotices(tx, chore.id);
+  }
   const sent = await remindWithin(tx, moved.map(remindableChore));
   for (const chore of moved) {
     // A reminder that has just gone out says as much as the plain announcement would.

@@ -2,6 +2,7 @@ import type { App } from '../app';
 import type { Db } from '../config/database';
 import {
   insertNotifications,
+  markSubjectRead,
   type NewNotification,
   type StoredNotice,
 } from '../models/notifications';
@@ -40,4 +41,12 @@ export async function storeNotices(tx: HouseTx, notices: Notice[]): Promise<void
   );
   const stored = await recordNotifications(tx.app, tx.db, rows);
   tx.afterCommit(() => tx.app.realtime.notify(stored));
+}
+
+/** A turn that is over or a bill that is paid no longer asks for anyone's attention. */
+export async function retireNotices(tx: HouseTx, subjectId: string): Promise<void> {
+  const userIds = tx.activeMembers.map(({ userId }) => userId);
+  const readers = await markSubjectRead(tx.db, tx.house.id, userIds, subjectId, tx.now);
+  if (readers.length > 0)
+    tx.afterCommit(() => tx.app.realtime.userChanged(readers, ['notifications']));
 }

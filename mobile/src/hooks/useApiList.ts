@@ -3,12 +3,13 @@ import type { Page } from '@evenhouse/core/contracts/fields';
 import {
   useInfiniteQuery,
   type InfiniteData,
+  type Query,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { callApi, type CallInput } from '../api/client';
+import { isOutdatedNear, loadPage, rowsOf, type ListPage, type LoadedPages } from '../api/deepList';
 import { queryClient, queryKeyOf } from '../api/queryClient';
-import { firstPageOnly } from '../api/storedCache';
 import { SEARCH_OPTIONS, type QueryOptions } from './useApiQuery';
 import { useInHouse } from './useInHouse';
 
@@ -17,9 +18,14 @@ type ItemOf<E extends Endpoint> = ResponseOf<E> extends Page<infer Item> ? Item 
 export type ApiList<E extends Endpoint> = UseInfiniteQueryResult<InfiniteData<ResponseOf<E>>> & {
   /** Of every page loaded so far. */
   items: ItemOf<E>[];
-  /** For when the user is back at the top: a refetch loads every kept page, one after another. */
-  dropLaterPages: () => void;
+  /** Unlike `fetchNextPage`, it neither cancels a refetch nor is lost to one. */
+  loadMore: () => void;
+  /** Says which row the reader is at, so that a refetch can pass over pages far from it. */
+  readAt: (row: number) => void;
 };
+
+// By query, because several screens may follow the list that one of them shows.
+const readersRows = new WeakMap<object, number>();
 
 export function useApiList<E extends Endpoint>(
   endpoint: E,
@@ -29,25 +35,52 @@ export function useApiList<E extends Endpoint>(
   const { inHouse, hasHouse } = useInHouse(endpoint);
   const input = inHouse(given);
   const queryKey = [...queryKeyOf(endpoint, input), search ? 'search' : 'pages'];
+  const cached = (): Query<LoadedPages> | undefined =>
+    queryClient.getQueryCache().find({ queryKey });
+  const fetchPage = (cursor: string | null): Promise<ListPage> =>
+    callApi(endpoint, {
+      ...input,
+      query: { ...(input.query as object | undefined), cursor } as CallInput<E>['query'],
+    }) as Promise<ListPage>;
+
   const list = useInfiniteQuery({
     queryKey,
-    queryFn: ({ pageParam: cursor }) =>
-      callApi(endpoint, {
-        ...input,
-        query: { ...(input.query as object | undefined), cursor } as CallInput<E>['query'],
-      }),
+    queryFn: ({ pageParam: cursor }) => {
+      const query = cached();
+      const row = query && readersRows.get(query);
+      return query?.state.data && row !== undefined
+        ? loadPage(fetchPage, cursor, query.state.data, row)
+        : fetchPage(cursor);
+    },
     initialPageParam: null as string | null,
-    getNextPageParam: (page) => (page as Page<unknown>).nextCursor,
+    getNextPageParam: (page) => page.nextCursor,
     enabled: enabled && hasHouse(input),
     ...(search && SEARCH_OPTIONS),
   });
-  const items = useMemo(
-    () => list.data?.pages.flatMap((page) => (page as Page<ItemOf<E>>).items) ?? [],
-    [list.data],
-  );
-  const dropLaterPages = (): void => {
-    if (!list.data || list.data.pages.length === 1 || list.isFetching) return;
-    queryClient.setQueryData(queryKey, firstPageOnly, { updatedAt: list.dataUpdatedAt });
+  const items = useMemo(() => rowsOf(list.data?.pages ?? []), [list.data]);
+
+  const readAt = (row: number): void => {
+    const query = cached();
+    if (!query?.state.data) return;
+    readersRows.set(query, row);
+    const isIdle = query.state.fetchStatus === 'idle' && !query.state.error;
+    if (isIdle && isOutdatedNear(query.state.data, row)) void list.refetch();
   };
-  return { ...list, items, dropLaterPages };
+  // The reader may have moved on during a fetch.
+  useEffect(() => {
+    const query = cached();
+    const row = query && readersRows.get(query);
+    if (row !== undefined) readAt(row);
+  });
+
+  const { fetchNextPage, fetchStatus, isFetchNextPageError } = list;
+  const nextCursor = list.data?.pages.at(-1)?.nextCursor;
+  const [wanted, setWanted] = useState<typeof nextCursor>();
+  const isDue =
+    !!wanted && wanted === nextCursor && fetchStatus === 'idle' && !isFetchNextPageError;
+  useEffect(() => {
+    if (isDue) void fetchNextPage();
+  }, [isDue, fetchNextPage]);
+
+  return { ...list, items, readAt, loadMore: () => setWanted(nextCursor) } as ApiList<E>;
 }

@@ -1,4 +1,5 @@
 import type { NoticeCategory, UnreadCount } from '@evenhouse/core/contracts/notifications';
+import { useEffect, useRef } from 'react';
 import { markSeen, useUnreadCounts } from '../api/notificationsApi';
 import type { TabName } from '../navigation/tabs';
 import { useCurrentHouse } from '../stores/currentHouse';
@@ -43,4 +44,18 @@ export function useBadges(): Badges {
       markSeen({ houseId: unread.houseId, category: unread.category, upToId: unread.latestId });
     },
   };
+}
+
+/**
+ * The open tab has no badge. Entering or leaving a tab reads its notices; until then, those that
+ * arrive on it, or wait on it when the app opens, count on the inbox.
+ */
+export function useTabBadges(open: TabName): (tab: TabName) => number {
+  const { ofTab, clearTab } = useBadges();
+  const before = useRef(open);
+  useEffect(() => {
+    if (before.current !== open) [before.current, open].forEach(clearTab);
+    before.current = open;
+  });
+  return (tab) => (tab === open ? 0 : ofTab(tab));
 }

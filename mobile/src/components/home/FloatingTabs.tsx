@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
 import { useState, type ReactElement } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
-import { useBadges } from '../../hooks/useBadges';
+import { useTabBadges } from '../../hooks/useBadges';
 import { useSpring } from '../../hooks/useSpring';
 import type { TabName } from '../../navigation/tabs';
 import { useStyles, useTheme, type Theme } from '../../theme';
@@ -13,7 +13,7 @@ export type TabsState = Pick<BottomTabBarProps, 'state' | 'navigation'>;
 export function FloatingTabs({ state, navigation }: TabsState): ReactElement {
   const { dark } = useTheme();
   const styles = useStyles(createStyles);
-  const badges = useBadges();
+  const badgeOf = useTabBadges(state.routeNames[state.index] as TabName);
   const [barWidth, setBarWidth] = useState(0);
   const width = barWidth / state.routes.length;
   const translateX = Animated.multiply(useSpring(state.index), width);
@@ -33,9 +33,8 @@ export function FloatingTabs({ state, navigation }: TabsState): ReactElement {
               key={key}
               name={name as TabName}
               selected={index === state.index}
-              badge={badges.ofTab(name as TabName)}
+              badge={badgeOf(name as TabName)}
               onPress={() => {
-                badges.clearTab(name as TabName);
                 navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
                 navigation.navigate(name);
               }}

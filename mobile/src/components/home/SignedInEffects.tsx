@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { NoticeEffects } from '../notifications/NoticeEffects';
 import { RenewalCheck } from '../premium/RenewalCheck';
 import { ReminderEffects } from '../reminders/ReminderEffects';
+import { OfflineCopies } from '../sync/OfflineCopies';
 
 /** What runs behind every screen for as long as someone is signed in. */
 export function SignedInEffects(): ReactElement {
@@ -10,6 +11,7 @@ export function SignedInEffects(): ReactElement {
       <NoticeEffects />
       <ReminderEffects />
       <RenewalCheck />
+      <OfflineCopies />
     </>
   );
 }

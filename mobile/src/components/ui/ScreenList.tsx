@@ -16,10 +16,11 @@ import { usePullToRefresh } from './usePullToRefresh';
 /** What `useApiList` or `useApiQuery` returns. */
 interface ListQuery extends QueryStatus {
   data: unknown;
-  hasNextPage?: boolean;
   isFetchingNextPage?: boolean;
   isFetchNextPageError?: boolean;
   fetchNextPage?: () => unknown;
+  loadMore?: () => void;
+  readAt?: (row: number) => void;
 }
 
 interface ScreenListProps<Item> {
@@ -41,7 +42,6 @@ interface ScreenListProps<Item> {
   add?: AddButtonProps;
   /** In place of refetching `query` alone. */
   onRefresh?: () => unknown;
-  onStartReached?: () => void;
 }
 
 // These lists are newest first: a new row must push the others down, not hide above them.
@@ -69,7 +69,6 @@ export function ScreenList<Item>({
   empty,
   add,
   onRefresh = query.refetch,
-  onStartReached,
 }: ScreenListProps<Item>): ReactElement {
   const styles = useStyles(createStyles);
   const padding = useContentPadding(!!add);
@@ -106,11 +105,9 @@ export function ScreenList<Item>({
         maintainVisibleContentPosition={STAY_AT_OFFSET}
         contentContainerStyle={padding}
         refreshControl={refreshControl}
-        onStartReached={onStartReached}
+        onViewableItemsChanged={({ viewableItems: [top] }) => top && query.readAt?.(top.item.row)}
         onEndReachedThreshold={1.5}
-        onEndReached={() => {
-          if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage?.();
-        }}
+        onEndReached={query.loadMore}
         ListHeaderComponent={header ? <View style={styles.block}>{header}</View> : null}
         ListEmptyComponent={query.data === undefined ? <NotLoaded query={query} /> : empty}
         ListFooterComponent={

@@ -53,7 +53,6 @@ export function ExpensesScreen(): ReactElement {
         header={<BalanceCard netMinor={netMinor} />}
         empty={<FirstSteps />}
         add={{ label: t('expenses.add'), onPress: () => navigation.navigate('ExpenseEditor') }}
-        onStartReached={list.dropLaterPages}
         onRefresh={refresh}
       />
     </TabScreen>

@@ -31,7 +31,6 @@ export function HistoryScreen(): ReactElement {
         query={history}
         items={history.items}
         keyOf={keyOf}
-        onStartReached={history.dropLaterPages}
         sectionOf={dayOf}
         renderItem={(entry) => <HouseHistoryRow entry={entry} />}
         empty={
