@@ -13,7 +13,7 @@ it('turns the wheel on Done, past a skipped member', async () => {
   expect(await screen.findByLabelText(/Ana \(now\), Ben \(skipped\), Cleo/)).toBeOnTheScreen();
   await tap('Done: turn the wheel');
   expect(await screen.findByLabelText(/Cleo \(now\), Ana, Ben \(skipped\)/)).toBeOnTheScreen();
-  expect(await screen.findByText('Bins is done. Cleo is next.')).toBeOnTheScreen();
+  expect(await screen.findByText('“Bins” is done. Cleo is next.')).toBeOnTheScreen();
 });
 
 it('says that Done needs a connection, and leaves the wheel where it is', async () => {

@@ -1,5 +1,6 @@
 import { saveOwnPaymentDetails } from '@evenhouse/core/contracts/paymentDetails';
 import type { Page } from '@playwright/test';
+import { spend } from '../../backend/test/support/expenses';
 import { netsSeenBy } from '../../backend/test/support/expenses';
 import type { TestServer } from '../../backend/test/support/server';
 import { lend, settle } from '../../backend/test/support/settlements';
@@ -99,4 +100,18 @@ test('the debtor copies the IBAN; the one owed reminds and then forgives', async
   await button(anas, 'Forgive').click();
   await expect(anas.getByText('Ana forgave Ben')).toBeVisible();
   expect(await netsSeenBy(ana)).toEqual([2000, 0, -2000]);
+});
+
+test('a payment says where it leaves the sender, before it is saved', async ({ server, open }) => {
+  const house = await server.newHouse(['Ana', 'Ben']);
+  await spend(house.members[0], house.members);
+  const page = await open(house.members[1], { house, path: '/payments/new' });
+  for (const [amount, outcome] of [
+    ['2', 'Ben will still owe €3.00.'],
+    ['5', 'Ben will be settled up.'],
+    ['50', 'That is more than Ben owes. They will be owed €45.00.'],
+  ]) {
+    await page.getByRole('textbox', { name: 'Amount' }).fill(amount);
+    await expect(page.getByText(outcome)).toBeVisible();
+  }
 });

@@ -207,3 +207,14 @@ test('a queued expense that is sent while it is being edited still takes the edi
   await press(page, 'Save');
   await expect.poll(() => netsSeenBy(ana)).toEqual([800, -400, -400]);
 });
+
+test('naming another payer says that the expense is then theirs to change', async ({
+  server,
+  open,
+}) => {
+  const house = await server.newHouse(['Ana', 'Ben']);
+  const page = await open(house.members[1], { house, path: '/expenses/edit' });
+  await press(page, 'Paid by: Ben');
+  await page.getByRole('dialog').getByText('Ana').click();
+  await expect(page.getByText('only Ana or an admin can change it')).toBeVisible();
+});

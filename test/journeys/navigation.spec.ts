@@ -78,3 +78,10 @@ test('a list is where it was left after going back to it', async ({ server, open
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(row).toBeInViewport();
 });
+
+test('after a reload, Back leads to the tab that a screen belongs to', async ({ server, open }) => {
+  const house = await server.newHouse(['Ana']);
+  const page = await open(house.members[0]!, { house, path: '/chores/history' });
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page).toHaveURL('/chores');
+});

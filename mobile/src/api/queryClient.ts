@@ -1,5 +1,8 @@
 import { fillPath, type Endpoint, type Resource } from '@evenhouse/core/contracts/endpoint';
+import type { House } from '@evenhouse/core/contracts/house';
 import { QueryCache, QueryClient, type Query } from '@tanstack/react-query';
+import { toast } from '../components/ui/toast';
+import { t } from '../locales';
 import { useCurrentHouse } from '../stores/currentHouse';
 import { ApiError, isRefusal, type CallInput } from './client';
 
@@ -25,8 +28,7 @@ export function houseOf({ queryKey }: { queryKey: readonly unknown[] }): string 
 export const queryClient = new QueryClient({
   queryCache: new QueryCache({
     onError: (error, query) => {
-      if (error instanceof ApiError && error.code === 'house_not_found')
-        forgetHouse(houseOf(query));
+      if (error instanceof ApiError && error.code === 'house_not_found') loseHouse(houseOf(query));
     },
   }),
   defaultOptions: {
@@ -50,6 +52,13 @@ export function forgetHouse(houseId: string | null): void {
   if (current.houseId === houseId) current.select(null);
   queryClient.removeQueries({ predicate: (query) => houseOf(query) === houseId });
   void refetchResources(['houses']);
+}
+
+/** Someone else removed the user or deleted the house, so its closing needs a word. */
+function loseHouse(houseId: string | null): void {
+  const [[, house] = []] = queryClient.getQueriesData<House>({ queryKey: ['house', houseId] });
+  if (house) toast({ message: t('sync.houseLost', { house: house.name }) });
+  forgetHouse(houseId);
 }
 
 /** Without `resources`, everything. Resolves once what is on screen has been fetched again. */

@@ -12,11 +12,24 @@ const config = {
 };
 const overHome = { ...config, initialRouteName: 'Home' } as const;
 
+type State = ReturnType<typeof getStateFromPath<StackParams>>;
+
+/** Home stands behind the screen, on the tab whose address the screen's own begins with. */
+function stateOverHome(path: string): State {
+  const state = getStateFromPath<StackParams>(path, overHome);
+  const screen = state?.routes[1];
+  const address = stackScreens.find(({ name }) => name === screen?.name)?.path;
+  const tab = tabScreens.find((entry) => address?.startsWith(`${entry.path}/`));
+  if (!screen || !tab) return state;
+  return { ...state, routes: [{ name: 'Home', state: { routes: [{ name: tab.name }] } }, screen] };
+}
+
 /** Every screen has an address: in a browser's bar, and under `evenhouse://` on a phone. */
 export const linking: LinkingOptions<StackParams> = {
   prefixes: ['evenhouse://'],
   config,
-  // Home stands behind the screen, but only for someone who has a house open.
   getStateFromPath: (path) =>
-    getStateFromPath<StackParams>(path, useCurrentHouse.getState().houseId ? overHome : config),
+    useCurrentHouse.getState().houseId
+      ? stateOverHome(path)
+      : getStateFromPath<StackParams>(path, config),
 };

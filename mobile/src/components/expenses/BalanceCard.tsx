@@ -4,25 +4,20 @@ import { useHouse } from '../../hooks/useHouse';
 import { t } from '../../locales';
 import { useAppNavigation } from '../../navigation';
 import { space, useTheme } from '../../theme';
+import { standingOf } from '../balances/netText';
 import { Button } from '../ui/Button';
 import { Figure } from '../ui/Figure';
 import { Group } from '../ui/Group';
 import type { IconName } from '../ui/Icon';
 import { Label } from '../ui/Label';
 
-function standingOf(netMinor: number | undefined): 'unknown' | 'even' | 'owed' | 'owing' {
-  if (netMinor === undefined) return 'unknown';
-  if (netMinor === 0) return 'even';
-  return netMinor > 0 ? 'owed' : 'owing';
-}
-
-const TONES = { unknown: 'muted', even: undefined, owed: 'brand', owing: 'danger' } as const;
+const TONES = { unknown: 'muted', settled: undefined, isOwed: 'brand', owes: 'danger' } as const;
 
 /** `netMinor` is undefined until the balances have loaded. */
 export function BalanceCard({ netMinor }: { netMinor: number | undefined }): ReactElement {
   const { me, money } = useHouse();
   const navigation = useAppNavigation();
-  const standing = standingOf(netMinor);
+  const standing = netMinor === undefined ? 'unknown' : standingOf(netMinor);
   const figure = netMinor === undefined ? '–' : money(Math.abs(netMinor));
   const { cramped } = useTheme();
   const ifRoom = (icon: IconName): IconName | undefined => (cramped ? undefined : icon);

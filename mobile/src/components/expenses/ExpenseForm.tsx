@@ -1,3 +1,4 @@
+import { mayChangeExpense } from '@evenhouse/core/expenses/people';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { useHouse } from '../../hooks/useHouse';
@@ -9,11 +10,13 @@ import { DateField } from '../ui/DateField';
 import { FormFooter } from '../ui/FormFooter';
 import { Group } from '../ui/Group';
 import { MemberPicker } from '../ui/MemberPicker';
+import { Notice } from '../ui/Notice';
 import { OptionPicker } from '../ui/OptionPicker';
 import { Screen } from '../ui/Screen';
 import { TextField } from '../ui/TextField';
 import { ToggleRow } from '../ui/ToggleRow';
 import { categoryOptions, REFUND_LOOK } from './categories';
+import { isTicked } from './splitDraft';
 import { SplitField } from './SplitField';
 import { TitleSuggestions } from './TitleSuggestions';
 import type { ExpenseFormState } from './useExpenseForm';
@@ -27,11 +30,14 @@ interface ExpenseFormProps {
 }
 
 export function ExpenseForm({ form, isNew, notice }: ExpenseFormProps): ReactElement {
-  const { house } = useHouse();
   const styles = useStyles(createStyles);
+  const { house, me, members, nameOf } = useHouse();
   const titleInput = useRef<TextInput>(null);
   const [uploading, setUploading] = useState(false);
   const { values, people } = form;
+  const leftOut = members.filter(
+    (member) => !people.includes(member) && isTicked(values.shares, member),
+  );
 
   return (
     <Screen
@@ -39,6 +45,9 @@ export function ExpenseForm({ form, isNew, notice }: ExpenseFormProps): ReactEle
       footer={<FormFooter form={form} disabled={uploading} />}
     >
       {notice}
+      {leftOut.length > 0 && (
+        <Notice tone="warning" message={t('expenses.editor.leftOut', { count: leftOut.length })} />
+      )}
       <Group form>
         <AmountField
           large
@@ -63,7 +72,14 @@ export function ExpenseForm({ form, isNew, notice }: ExpenseFormProps): ReactEle
         />
         {isNew && <TitleSuggestions typed={values.title} onPick={form.set} />}
       </Group>
-      <Group form>
+      <Group
+        form
+        note={
+          mayChangeExpense(me, values)
+            ? undefined
+            : t('expenses.editor.locks', { name: nameOf(values.payerId) })
+        }
+      >
         <View style={styles.pair}>
           <MemberPicker
             label={t(values.refund ? 'expenses.fields.receiver' : 'expenses.fields.payer')}

@@ -52,6 +52,11 @@ export const balances = {
     from: 'Von',
     to: 'An',
     date: 'Datum',
+    outcome: {
+      owes: '%{name} schuldet danach noch %{amount}.',
+      settled: '%{name} ist danach quitt.',
+      isOwed: 'Das ist mehr, als %{name} schuldet. Danach hat %{name} %{amount} gut.',
+    },
     save: 'Zahlung eintragen',
   },
   statement: {

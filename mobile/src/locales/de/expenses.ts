@@ -22,9 +22,9 @@ export const expenses = {
     shares: 'Aufteilung',
   },
   balance: {
-    owed: 'Du bekommst',
-    owing: 'Du schuldest',
-    even: 'Du bist quitt',
+    isOwed: 'Du bekommst',
+    owes: 'Du schuldest',
+    settled: 'Du bist quitt',
     unknown: 'Dein Saldo ist noch nicht geladen',
     settleUp: 'Ausgleichen',
     stats: 'Statistik',
@@ -53,6 +53,12 @@ export const expenses = {
     refundHint: 'Erstattung, Pfand oder Kaution',
     added: '„%{title}“ hinzugefügt',
     saved: 'Änderungen gespeichert',
+    leftOut: {
+      one: '%{count} Person ist ausgezogen und nicht mehr in dieser Aufteilung. Prüfe sie vor dem Speichern.',
+      other:
+        '%{count} Personen sind ausgezogen und nicht mehr in dieser Aufteilung. Prüfe sie vor dem Speichern.',
+    },
+    locks: 'Nach dem Speichern kann nur %{name} oder ein Admin sie ändern.',
     staleTitle: 'Das hat sich inzwischen geändert',
     staleMessage: '%{changes}\n\nDeine Eingaben sind noch da. Prüfe sie und speichere erneut.',
     sentTitle: 'Dieser Eintrag wartet nicht mehr',

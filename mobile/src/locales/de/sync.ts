@@ -8,5 +8,6 @@ export const sync = {
   discarded: 'Verworfen',
   stranded: 'Nicht gesendet',
   untitled: 'Nicht gesendeter Eintrag',
+  houseLost: 'Du bist kein Mitglied von %{house} mehr.',
   otherHouse: 'Andere WG wählen',
 };

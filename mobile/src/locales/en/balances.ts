@@ -52,6 +52,11 @@ export const balances = {
     from: 'From',
     to: 'To',
     date: 'Date',
+    outcome: {
+      owes: '%{name} will still owe %{amount}.',
+      settled: '%{name} will be settled up.',
+      isOwed: 'That is more than %{name} owes. They will be owed %{amount}.',
+    },
     save: 'Record payment',
   },
   statement: {
@@ -59,7 +64,7 @@ export const balances = {
     isOwed: '%{name} is owed',
     owes: '%{name} owes',
     settled: '%{name} is settled up',
-    formula: 'What they paid, less their shares, plus payments sent, less payments received.',
+    formula: 'Expenses paid, less own shares, plus payments sent, less payments received.',
     paidWithShare: 'Paid %{amount}, share %{share}',
     paidForOthers: 'Paid %{amount} for others',
     shareOf: 'Share of %{amount} paid by %{payer}',

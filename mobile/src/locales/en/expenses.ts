@@ -22,9 +22,9 @@ export const expenses = {
     shares: 'Split',
   },
   balance: {
-    owed: 'You are owed',
-    owing: 'You owe',
-    even: 'You are all settled up',
+    isOwed: 'You are owed',
+    owes: 'You owe',
+    settled: 'You are all settled up',
     unknown: 'Your balance is not loaded yet',
     settleUp: 'Settle up',
     stats: 'Stats',
@@ -53,6 +53,12 @@ export const expenses = {
     refundHint: 'A refund or a deposit',
     added: 'Added “%{title}”',
     saved: 'Changes saved',
+    leftOut: {
+      one: '%{count} person has moved out and is no longer in this split. Check it before you save.',
+      other:
+        '%{count} people have moved out and are no longer in this split. Check it before you save.',
+    },
+    locks: 'Once it is saved, only %{name} or an admin can change it.',
     staleTitle: 'What changed while you were editing',
     staleMessage: '%{changes}\n\nWhat you typed is still here. Check it and save again.',
     sentTitle: 'This is no longer waiting',

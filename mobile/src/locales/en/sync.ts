@@ -8,5 +8,6 @@ export const sync = {
   discarded: 'Discarded',
   stranded: 'Not sent',
   untitled: 'Unsent item',
+  houseLost: 'You are no longer a member of %{house}.',
   otherHouse: 'Choose another house',
 };

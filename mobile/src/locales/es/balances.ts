@@ -51,6 +51,11 @@ export const balances = {
     from: 'De',
     to: 'Para',
     date: 'Fecha',
+    outcome: {
+      owes: '%{name} aún deberá %{amount}.',
+      settled: '%{name} quedará al día.',
+      isOwed: 'Es más de lo que debe %{name}. Le deberán %{amount}.',
+    },
     save: 'Registrar pago',
   },
   statement: {

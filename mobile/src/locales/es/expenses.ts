@@ -22,9 +22,9 @@ export const expenses = {
     shares: 'Reparto',
   },
   balance: {
-    owed: 'Te deben',
-    owing: 'Debes',
-    even: 'Estás al día',
+    isOwed: 'Te deben',
+    owes: 'Debes',
+    settled: 'Estás al día',
     unknown: 'Tu saldo aún no se ha cargado',
     settleUp: 'Saldar',
     stats: 'Gráficos',
@@ -53,6 +53,12 @@ export const expenses = {
     refundHint: 'Una devolución o una fianza',
     added: 'Se añadió «%{title}»',
     saved: 'Cambios guardados',
+    leftOut: {
+      one: '%{count} persona se ha mudado y ya no entra en este reparto. Revísalo antes de guardar.',
+      other:
+        '%{count} personas se han mudado y ya no entran en este reparto. Revísalo antes de guardar.',
+    },
+    locks: 'Una vez guardado, solo %{name} o un admin podrá cambiarlo.',
     staleTitle: 'Qué cambió mientras editabas',
     staleMessage: '%{changes}\n\nLo que escribiste sigue aquí. Revísalo y guarda de nuevo.',
     sentTitle: 'Ya no está en espera',

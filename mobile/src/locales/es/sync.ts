@@ -8,5 +8,6 @@ export const sync = {
   discarded: 'Descartado',
   stranded: 'Sin enviar',
   untitled: 'Elemento sin enviar',
+  houseLost: 'Ya no eres miembro de %{house}.',
   otherHouse: 'Elegir otra casa',
 };

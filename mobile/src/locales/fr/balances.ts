@@ -52,6 +52,11 @@ export const balances = {
     from: 'De',
     to: 'À',
     date: 'Date',
+    outcome: {
+      owes: '%{name} devra encore %{amount}.',
+      settled: '%{name} sera à jour.',
+      isOwed: 'C’est plus que ce que doit %{name}. On lui devra %{amount}.',
+    },
     save: 'Enregistrer le paiement',
   },
   statement: {

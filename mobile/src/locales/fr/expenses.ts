@@ -22,9 +22,9 @@ export const expenses = {
     shares: 'Répartition',
   },
   balance: {
-    owed: 'On te doit',
-    owing: 'Tu dois',
-    even: 'Tu es à jour',
+    isOwed: 'On te doit',
+    owes: 'Tu dois',
+    settled: 'Tu es à jour',
     unknown: 'Ton solde n’est pas encore chargé',
     settleUp: 'Régler',
     stats: 'Stats',
@@ -53,6 +53,12 @@ export const expenses = {
     refundHint: 'Un remboursement ou une caution',
     added: 'Dépense « %{title} » ajoutée',
     saved: 'Modifications enregistrées',
+    leftOut: {
+      one: '%{count} personne a déménagé et ne figure plus dans cette répartition. À vérifier avant d’enregistrer.',
+      other:
+        '%{count} personnes ont déménagé et ne figurent plus dans cette répartition. À vérifier avant d’enregistrer.',
+    },
+    locks: 'Une fois enregistrée, elle ne pourra être modifiée que par %{name} ou un admin.',
     staleTitle: 'Ce qui a changé pendant ta saisie',
     staleMessage:
       '%{changes}\n\nCe que tu as saisi est toujours là. Vérifie et enregistre à nouveau.',

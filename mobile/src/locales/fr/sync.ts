@@ -8,5 +8,6 @@ export const sync = {
   discarded: 'Abandonné',
   stranded: 'Non envoyé',
   untitled: 'Élément non envoyé',
+  houseLost: 'Vous n’êtes plus membre de %{house}.',
   otherHouse: 'Changer de colocation',
 };

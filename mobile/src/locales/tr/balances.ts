@@ -52,6 +52,11 @@ export const balances = {
     from: 'Gönderen',
     to: 'Alıcı',
     date: 'Tarih',
+    outcome: {
+      owes: '%{name} için kalan borç: %{amount}.',
+      settled: '%{name} ödeşmiş olacak.',
+      isOwed: 'Bu tutar borçtan fazla. %{name}, %{amount} alacaklı olacak.',
+    },
     save: 'Ödemeyi kaydet',
   },
   statement: {

@@ -8,5 +8,6 @@ export const sync = {
   discarded: 'Silindi',
   stranded: 'Gönderilemedi',
   untitled: 'Gönderilmemiş kayıt',
+  houseLost: 'Artık %{house} üyesi değilsin.',
   otherHouse: 'Başka bir ev seç',
 };

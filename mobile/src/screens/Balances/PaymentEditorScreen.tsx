@@ -1,6 +1,7 @@
 import { paymentSchema } from '@evenhouse/core/contracts/settlements';
 import type { ReactElement } from 'react';
 import { useRecordPayment, useUndoPayment } from '../../api/settlementsApi';
+import { PaymentOutcome } from '../../components/balances/PaymentOutcome';
 import { AmountField } from '../../components/ui/AmountField';
 import { Button } from '../../components/ui/Button';
 import { DateField } from '../../components/ui/DateField';
@@ -63,6 +64,7 @@ export function PaymentEditorScreen(): ReactElement {
           onSubmitEditing={form.submit}
           {...form.field('amountMinor')}
         />
+        <PaymentOutcome fromUserId={form.values.fromUserId} amountText={form.values.amountMinor} />
         <MemberPicker
           label={t('balances.payment.from')}
           members={members}

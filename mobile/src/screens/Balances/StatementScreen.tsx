@@ -18,7 +18,7 @@ import { space } from '../../theme';
 
 export function StatementScreen(): ReactElement {
   const { userId } = useParams<'Statement'>();
-  const { money, nameOf } = useHouse();
+  const { me, money, nameOf } = useHouse();
   const statement = useApiList(getStatement, { params: { userId } });
   const name = nameOf(userId);
   const netMinor = statement.items[0]?.runningMinor;
@@ -26,7 +26,11 @@ export function StatementScreen(): ReactElement {
   const header = netMinor !== undefined && (
     <>
       <Card style={{ gap: space.xs }}>
-        <Label variant="strong">{t(`balances.statement.${standingOf(netMinor)}`, { name })}</Label>
+        <Label variant="strong">
+          {userId === me.userId
+            ? t(`expenses.balance.${standingOf(netMinor)}`)
+            : t(`balances.statement.${standingOf(netMinor)}`, { name })}
+        </Label>
         <Figure text={money(Math.abs(netMinor))} tone={toneOf(netMinor)} />
         <Label variant="small" tone="muted">
           {t('balances.statement.formula')}
