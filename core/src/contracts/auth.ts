@@ -1,4 +1,5 @@
 import * as z from '@evenhouse/core/zod';
+import { byteLength } from '../text/byteLength';
 import { defineEndpoint } from './endpoint';
 import { emailField, idField, okSchema } from './fields';
 import { displayNameField, userSchema } from './user';
@@ -9,16 +10,10 @@ export const CODE_MINUTES = 10;
 // bcrypt ignores whatever follows, so a longer password would be weaker than it looks.
 const MAX_PASSWORD_BYTES = 72;
 
-// Node, browsers and Hermes all have it, but core compiles without any platform's types.
-declare const TextEncoder: new () => { encode(text: string): Uint8Array };
-
 export const passwordField = z
   .string()
   .min(1)
-  .refine(
-    (password) => new TextEncoder().encode(password).length <= MAX_PASSWORD_BYTES,
-    'password_too_long',
-  );
+  .refine((password) => byteLength(password) <= MAX_PASSWORD_BYTES, 'password_too_long');
 export const newPasswordField = passwordField.min(MIN_PASSWORD_LENGTH);
 
 export const codeField = z
