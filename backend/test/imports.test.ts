@@ -6,15 +6,7 @@ import { listNotifications } from '@evenhouse/core/contracts/notifications';
 import { listSettlements } from '@evenhouse/core/contracts/settlements';
 import { afterAll, describe, expect, test } from 'vitest';
 import { netsSeenBy, spend } from './support/expenses';
-import {
-  csvOf,
-  HEADER,
-  importFile,
-  preview,
-  SPRING,
-  SPRING_NETS,
-  SPRING_ROWS,
-} from './support/imports';
+import { csvOf, importFile, preview, SPRING, SPRING_NETS, SPRING_ROWS } from './support/imports';
 import { startTestServer } from './support/server';
 
 const server = await startTestServer();
