@@ -13,7 +13,9 @@ export async function watchSystemNotices(page: Page) {
     class RecordedNotification {
       static permission = 'granted';
       constructor(title: string, options: NotificationOptions) {
-        window.systemNotices.push(Object.assign(this, options, { title }) as Notification);
+        window.systemNotices.push(
+          Object.assign(this, options, { title }) as unknown as Notification,
+        );
       }
       close() {}
     }
