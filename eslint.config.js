@@ -27,7 +27,14 @@ const tooLargeWhole = Object.entries({
 }));
 
 export default defineConfig(
-  globalIgnores(['**/dist/', '**/.cache/', '**/.expo/', 'mobile/{ios,android}/', 'test-results/']),
+  globalIgnores([
+    '**/dist/',
+    '**/.cache/',
+    '**/.expo/',
+    'mobile/{ios,android}/',
+    'dev/public/',
+    'test-results/',
+  ]),
   js.configs.recommended,
   tseslint.configs.recommended,
   {

@@ -27,6 +27,7 @@ const FIXED_HINTS = {
   skipUnreadable: 'true',
   removeVanished: 'false',
   skipped: [],
+  active: true,
   photoUrl: null,
   imageUrl: null,
   cursor: null,
