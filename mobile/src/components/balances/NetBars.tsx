@@ -81,6 +81,7 @@ const createStyles = ({ colors, radius, space }: Theme) =>
       paddingHorizontal: space.lg,
       paddingVertical: 10,
       borderRadius: radius.card,
+      outlineOffset: -2,
     },
     body: { flex: 1, gap: 6 },
     track: { height: 8, borderRadius: 4, backgroundColor: colors.neutral.soft },

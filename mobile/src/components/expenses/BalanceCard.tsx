@@ -76,5 +76,5 @@ const styles = StyleSheet.create({
   },
   figure: { maxWidth: '100%' },
   links: { flexDirection: 'row', flexWrap: 'wrap' },
-  link: { flexGrow: 1 },
+  link: { flexGrow: 1, outlineOffset: -2 },
 });

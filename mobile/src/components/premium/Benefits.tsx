@@ -27,7 +27,7 @@ export function Benefits(): ReactElement {
     <Card flush>
       <View style={styles.heading}>
         <View aria-hidden style={styles.sparkles}>
-          <Icon name="sparkles" size={112} color={colors.onPrimary} />
+          <Icon name="sparkles" size={112} color={colors.scrim} />
         </View>
         <Label variant="title" level={2} style={styles.onHeading}>
           {t(premium ? 'premium.activeHeadline' : 'premium.headline')}
@@ -61,7 +61,7 @@ const createStyles = ({ colors }: Theme) =>
       backgroundColor: colors.primary,
     },
     onHeading: { color: colors.onPrimary },
-    sparkles: { position: 'absolute', top: -space.sm, right: -space.sm, opacity: 0.12 },
+    sparkles: { position: 'absolute', top: -space.sm, right: -space.sm, opacity: 0.3 },
     benefits: { gap: space.md, padding: space.lg },
     benefit: { flexDirection: 'row', alignItems: 'center', gap: space.md },
     text: { flex: 1 },

@@ -97,6 +97,8 @@ const createStyles = ({ gutter, largeText, radius, space }: Theme) =>
       minHeight: 56,
       paddingVertical: 10,
       borderRadius: radius.card,
+      // The card clips whatever is outside the row, a focus ring included.
+      outlineOffset: -2,
     },
     afterControl: { paddingLeft: space.xs },
     beforeAction: { paddingRight: space.sm },

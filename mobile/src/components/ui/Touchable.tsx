@@ -40,9 +40,19 @@ export function Touchable({
       onPress={() => onPress()}
       {...(Platform.OS === 'web' && role !== 'button' && !disabled && pressWithSpace(onPress))}
       {...pressable}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [
+        styles.ringed,
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
     />
   );
 }
 
-const styles = StyleSheet.create({ pressed: { opacity: 0.6 }, disabled: { opacity: 0.5 } });
+const styles = StyleSheet.create({
+  // Inside the control, the focus ring would be hidden by a button's face.
+  ringed: { outlineOffset: 1 },
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.5 },
+});
