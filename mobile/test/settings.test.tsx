@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setAvatar } from '@evenhouse/core/contracts/photos';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchCameraAsync } from 'expo-image-picker';
 import { enqueue } from '../src/stores/outbox';
@@ -52,6 +53,7 @@ test('a denied camera says what to do', async () => {
 });
 
 test('signing out warns of unsent items, works offline and clears the device', async () => {
+  const clearPictures = jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
   const flat = fakeHouse();
   await openApp('settings', flat);
   await screen.findByText('Sign out');
@@ -72,4 +74,5 @@ test('signing out warns of unsent items, works offline and clears the device', a
   expect(await AsyncStorage.getAllKeys()).not.toContainEqual(
     expect.stringContaining(userPrefix(flat.user.id)),
   );
+  expect(clearPictures).toHaveBeenCalled();
 });

@@ -27,3 +27,16 @@ export function currencyDigits(code: string): number {
   if (digits === undefined) throw new RangeError(`${code} is not an ISO 4217 currency`);
   return digits;
 }
+
+/** Hermes has no Intl.DisplayNames, so a translated name is what remains around a formatted 1. */
+export function currencyName({ code, name }: Currency, language: string): string {
+  if (language === 'en') return name;
+  const format = new Intl.NumberFormat(language, {
+    style: 'currency',
+    currency: code,
+    currencyDisplay: 'name',
+    minimumFractionDigits: 0,
+    maximumFractionDigits: 0,
+  });
+  return format.format(1).replace('1', '').trim();
+}

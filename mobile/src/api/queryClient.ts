@@ -3,6 +3,7 @@ import type { House } from '@evenhouse/core/contracts/house';
 import { QueryCache, QueryClient, type Query } from '@tanstack/react-query';
 import { toast } from '../components/ui/toast';
 import { t } from '../locales';
+import { forgetPictures } from '../services/pictureCache';
 import { useCurrentHouse } from '../stores/currentHouse';
 import { ApiError, isRefusal, type CallInput } from './client';
 
@@ -51,6 +52,7 @@ export function forgetHouse(houseId: string | null): void {
   const current = useCurrentHouse.getState();
   if (current.houseId === houseId) current.select(null);
   queryClient.removeQueries({ predicate: (query) => houseOf(query) === houseId });
+  forgetPictures();
   void refetchResources(['houses']);
 }
 

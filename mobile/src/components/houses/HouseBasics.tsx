@@ -1,13 +1,8 @@
-import { CURRENCIES } from '@evenhouse/core/money/currencies';
-import type { ReactElement } from 'react';
-import { t } from '../../locales';
+import { CURRENCIES, currencyName } from '@evenhouse/core/money/currencies';
+import { useMemo, type ReactElement } from 'react';
+import { t, useLanguage } from '../../locales';
 import { OptionPicker } from '../ui/OptionPicker';
 import { TextField } from '../ui/TextField';
-
-const CURRENCY_OPTIONS = CURRENCIES.map(({ code, name }) => ({
-  value: code,
-  label: `${code} · ${name}`,
-}));
 
 interface HouseBasicsProps {
   field: (name: 'name' | 'currency' | 'address') => {
@@ -20,6 +15,15 @@ interface HouseBasicsProps {
 
 /** The fields that creating and editing a house share. */
 export function HouseBasics({ field, autoFocus }: HouseBasicsProps): ReactElement {
+  const language = useLanguage();
+  const currencies = useMemo(
+    () =>
+      CURRENCIES.map((currency) => ({
+        value: currency.code,
+        label: `${currency.code} · ${currencyName(currency, language)}`,
+      })),
+    [language],
+  );
   return (
     <>
       <TextField
@@ -33,7 +37,7 @@ export function HouseBasics({ field, autoFocus }: HouseBasicsProps): ReactElemen
         searchable
         label={t('houses.fields.currency')}
         hint={t('houses.fields.currencyHint')}
-        options={CURRENCY_OPTIONS}
+        options={currencies}
         {...field('currency')}
       />
       <TextField

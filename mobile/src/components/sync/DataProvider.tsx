@@ -5,6 +5,7 @@ import { queryClient } from '../../api/queryClient';
 import { keepCacheStored, restoreCache } from '../../api/storedCache';
 import { startSending } from '../../outbox/sending';
 import { watchDevice } from '../../services/deviceEvents';
+import { forgetPictures } from '../../services/pictureCache';
 import { loadOutbox, useOutbox } from '../../stores/outbox';
 import { useSession } from '../../stores/session';
 import { outboxPrefix, SESSION_KEY } from '../../stores/storageKeys';
@@ -27,6 +28,7 @@ function clearBetweenUsers(): () => void {
   return useSession.subscribe((now, before) => {
     if (!before.user || now.user?.id === before.user.id) return;
     queryClient.clear();
+    forgetPictures();
     useOutbox.setState({ items: [] });
   });
 }
