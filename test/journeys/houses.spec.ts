@@ -124,3 +124,10 @@ test('the last member deletes a house by its name, and switches to another', asy
   await expect(button(page, 'Cabin')).toBeVisible();
   await expect(button(page, 'Flat 3')).toHaveCount(0);
 });
+
+test('a currency is found by its name in the app’s language', async ({ server, open }) => {
+  const page = await open(await server.newUser(), { locale: 'de-DE', path: '/houses/new' });
+  await page.getByRole('button', { name: 'EUR · Euro' }).click();
+  await page.getByRole('dialog').getByRole('textbox').fill('schweizer');
+  await expect(page.getByRole('radio')).toHaveText(['CHF · Schweizer Franken']);
+});
