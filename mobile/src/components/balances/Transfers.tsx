@@ -1,5 +1,5 @@
 import type { Transfer } from '@evenhouse/core/contracts/balances';
-import { maySettle } from '@evenhouse/core/ledger/permissions';
+import { isReachable, maySettle } from '@evenhouse/core/ledger/permissions';
 import { isSameTransfer } from '@evenhouse/core/ledger/transfers';
 import { useState, type ReactElement } from 'react';
 import { useHouse } from '../../hooks/useHouse';
@@ -13,7 +13,7 @@ import { useSettleTransfer } from './useSettleTransfer';
 import { useTransferWords } from './useTransferWords';
 
 export function Transfers({ transfers }: { transfers: Transfer[] }): ReactElement {
-  const { me } = useHouse();
+  const { me, memberOf } = useHouse();
   const wordsOf = useTransferWords();
   const settling = useSettleTransfer();
   // It stays open if the plan changes meanwhile: the user may be in their bank's app, paying it.
@@ -24,6 +24,8 @@ export function Transfers({ transfers }: { transfers: Transfer[] }): ReactElemen
     const myTone = ({ [transfer.fromUserId]: 'danger', [transfer.toUserId]: 'brand' } as const)[
       me.userId
     ];
+    const debtor = memberOf(transfer.fromUserId);
+    const ifOwed = debtor && isReachable(debtor) ? 'balances.tapToRemind' : 'balances.tapToForgive';
     const markPaid = (
       <Button
         compact
@@ -47,7 +49,7 @@ export function Transfers({ transfers }: { transfers: Transfer[] }): ReactElemen
         </Label>
         {myTone && (
           <Label variant="caption" tone="muted">
-            {t(myTone === 'danger' ? 'balances.tapToPay' : 'balances.tapToRemind')}
+            {t(myTone === 'danger' ? 'balances.tapToPay' : ifOwed)}
           </Label>
         )}
       </Row>

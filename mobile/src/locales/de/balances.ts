@@ -11,6 +11,7 @@ export const balances = {
   transfer: '%{from} zahlt an %{to}',
   tapToPay: 'Zahlungsdaten ansehen',
   tapToRemind: 'Erinnern oder erlassen',
+  tapToForgive: 'Schuld erlassen',
   markPaid: 'Ist bezahlt',
   markPaidFor: 'Ist bezahlt: %{amount} von %{from} an %{to} eintragen',
   simplified:

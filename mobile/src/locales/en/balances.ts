@@ -11,6 +11,7 @@ export const balances = {
   transfer: '%{from} pays %{to}',
   tapToPay: 'Tap for how to pay',
   tapToRemind: 'Tap to remind or forgive',
+  tapToForgive: 'Tap to forgive',
   markPaid: 'Mark paid',
   markPaidFor: 'Mark paid: %{from} pays %{to} %{amount}',
   simplified:

@@ -11,6 +11,7 @@ export const balances = {
   transfer: '%{from} paga a %{to}',
   tapToPay: 'Toca para ver cómo pagar',
   tapToRemind: 'Toca para recordar o perdonar',
+  tapToForgive: 'Toca para perdonar la deuda',
   markPaid: 'Ya se pagó',
   markPaidFor: 'Ya se pagó: %{from} paga %{amount} a %{to}',
   simplified:

@@ -11,6 +11,7 @@ export const balances = {
   transfer: '%{from} rembourse %{to}',
   tapToPay: 'Voir comment payer',
   tapToRemind: 'Relancer ou effacer la dette',
+  tapToForgive: 'Effacer la dette',
   markPaid: 'C’est payé',
   markPaidFor: 'C’est payé : %{from} rembourse %{amount} à %{to}',
   simplified:

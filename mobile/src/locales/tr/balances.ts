@@ -11,6 +11,7 @@ export const balances = {
   transfer: '%{from} → %{to}',
   tapToPay: 'Ödeme bilgilerini gör',
   tapToRemind: 'Hatırlat veya borcu sil',
+  tapToForgive: 'Borcu sil',
   markPaid: 'Ödendi say',
   markPaidFor: 'Ödendi say: %{amount}, gönderen %{from}, alıcı %{to}',
   simplified:
