@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { axisTicks } from '../src/stats/axisTicks';
+import { monthlyAverage } from '../src/stats/monthlyAverage';
 import { monthsEndingWith, shiftMonth } from '../src/stats/months';
 import { partsOfWhole, percentChange } from '../src/stats/percentages';
 
@@ -22,4 +23,15 @@ test('an axis has round steps and reaches the highest bar', () => {
   expect(axisTicks(341_200)).toEqual([0, 100_000, 200_000, 300_000, 400_000]);
   expect(axisTicks(1000)).toEqual([0, 200, 400, 600, 800, 1000]);
   expect(axisTicks(0)).toEqual([0, 1]);
+});
+
+test('the monthly average leaves out the months before a house began', () => {
+  const average = (monthlyMinor: number[], previousMinor: number) => {
+    const totals = { totalMinor: 1200, previousMinor };
+    const categories = [{ ...totals, category: 'rent' as const, monthlyMinor }];
+    return monthlyAverage({ ...totals, months: monthsEndingWith('2027-02', 4), categories });
+  };
+  expect(average([0, 600, 0, 600], 0)).toBe(400);
+  expect(average([0, 600, 0, 600], 50)).toBe(300);
+  expect(average([0, 0, 0, 1200], 0)).toBeNull();
 });

@@ -1,4 +1,5 @@
 import type { Stats } from '@evenhouse/core/contracts/stats';
+import { monthlyAverage } from '@evenhouse/core/stats/monthlyAverage';
 import { percentChange } from '@evenhouse/core/stats/percentages';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -22,17 +23,15 @@ function describeChange(stats: Stats, money: (minor: number) => string): string 
 
 export function Totals({ stats }: { stats: Stats }): ReactElement {
   const { money } = useHouse();
-  const count = stats.months.length;
+  const average = monthlyAverage(stats);
   return (
     <View>
       <Label variant="overline" tone="muted">
         {t('stats.total')}
       </Label>
       <Figure text={money(stats.totalMinor)} />
-      {count > 1 && (
-        <Label variant="smallStrong">
-          {t('stats.monthlyAverage', { amount: money(Math.round(stats.totalMinor / count)) })}
-        </Label>
+      {average !== null && (
+        <Label variant="smallStrong">{t('stats.monthlyAverage', { amount: money(average) })}</Label>
       )}
       <Label variant="small" tone="muted">
         {describeChange(stats, money)}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
-import Svg from 'react-native-svg';
-import { VictoryBar, VictoryPie, VictoryStack } from 'victory-native';
+import Svg, { Path, Text } from 'react-native-svg';
+import { Bar, Slice, VictoryBar, VictoryPie, VictoryStack } from 'victory-native';
 
 interface StackedBarsProps {
   height: number;
@@ -19,6 +19,47 @@ interface RingProps {
 
 // Bars are drawn this wide and then stretched, so nothing has to be measured first.
 const DRAWN_WIDTH = 300;
+
+// Victory fills in the props of these two. Its own path and label pass on some that browsers reject.
+function Shape({
+  d,
+  transform,
+  style,
+}: {
+  d?: string;
+  transform?: string;
+  style?: { fill: string };
+}): ReactElement {
+  return <Path d={d} transform={transform} fill={style?.fill} />;
+}
+
+function SliceLabel({
+  x,
+  y,
+  text,
+  color,
+}: {
+  x?: number;
+  y?: number;
+  text?: string;
+  color: string;
+}): ReactElement {
+  const fontFamily = Platform.OS === 'ios' ? 'System' : 'sans-serif';
+  return (
+    <Text
+      x={x}
+      y={y}
+      dy={4.5}
+      fill={color}
+      fontFamily={fontFamily}
+      fontSize={13}
+      fontWeight={700}
+      textAnchor="middle"
+    >
+      {text}
+    </Text>
+  );
+}
 
 export function StackedBars({ height, top, layers }: StackedBarsProps): ReactElement {
   const count = layers[0]?.values.length ?? 1;
@@ -42,6 +83,7 @@ export function StackedBars({ height, top, layers }: StackedBarsProps): ReactEle
             data={values.map((y, index) => ({ x: index + 1, y }))}
             barWidth={Math.min((DRAWN_WIDTH / count) * 0.66, 72)}
             style={{ data: { fill: color } }}
+            dataComponent={<Bar pathComponent={<Shape />} />}
           />
         ))}
       </VictoryStack>
@@ -50,7 +92,6 @@ export function StackedBars({ height, top, layers }: StackedBarsProps): ReactEle
 }
 
 export function Ring({ height, slices, labelColor }: RingProps): ReactElement {
-  const fontFamily = Platform.OS === 'ios' ? 'System' : 'sans-serif';
   return (
     <Svg width={height} height={height}>
       <VictoryPie
@@ -64,17 +105,8 @@ export function Ring({ height, slices, labelColor }: RingProps): ReactElement {
         labelRadius={height * 0.36}
         padAngle={1.5}
         cornerRadius={5}
-        style={{
-          data: { strokeWidth: 0 },
-          labels: {
-            fill: labelColor,
-            fontFamily,
-            fontSize: 13,
-            fontWeight: 700,
-            textAnchor: 'middle',
-            verticalAnchor: 'middle',
-          },
-        }}
+        dataComponent={<Slice pathComponent={<Shape />} />}
+        labelComponent={<SliceLabel color={labelColor} />}
       />
     </Svg>
   );
