@@ -55,8 +55,10 @@ test('a part payment with a decimal comma, and its undoing', async ({ server, op
   await expect(button(page, 'Ben owes: €5.50')).toBeVisible();
 
   await button(page, 'Undo: Ben paid Ana €4.50').click();
-  await button(page, 'Undo payment').click();
   await expect(button(page, 'Ben owes: €10.00')).toBeVisible();
+  await expect(page.getByText('Payment undone')).toBeVisible();
+  await button(page, 'Undo').click();
+  await expect(button(page, 'Ben owes: €5.50')).toBeVisible();
 });
 
 test('a transfer that the other side has just marked paid is not recorded twice', async ({

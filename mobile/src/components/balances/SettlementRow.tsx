@@ -1,10 +1,9 @@
 import type { Settlement } from '@evenhouse/core/contracts/settlements';
 import { maySettle } from '@evenhouse/core/ledger/permissions';
 import type { ReactElement } from 'react';
-import { useUndoPayment } from '../../api/settlementsApi';
+import { useRecordPayment, useUndoPayment } from '../../api/settlementsApi';
 import { useHouse } from '../../hooks/useHouse';
 import { formatDay, t } from '../../locales';
-import { confirm } from '../ui/confirm';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
 import { toast, toastError } from '../ui/toast';
@@ -13,17 +12,13 @@ import { useTransferWords } from './useTransferWords';
 export function SettlementRow({ settlement }: { settlement: Settlement }): ReactElement {
   const { me } = useHouse();
   const undoPayment = useUndoPayment();
+  const recording = useRecordPayment();
   const words = useTransferWords()(settlement);
   const what = t(settlement.forgiven ? 'balances.forgave' : 'balances.paid', words);
 
   const undo = async (): Promise<void> => {
-    const sure = await confirm({
-      title: t('balances.undoTitle'),
-      message: t('balances.undoMessage', words),
-      confirmLabel: t('balances.undoConfirm'),
-      destructive: true,
-    });
-    if (sure && (await undoPayment(settlement.id))) toast({ message: t('balances.undone') });
+    if (!(await undoPayment(settlement.id))) return;
+    toast({ message: t('balances.undone'), undo: () => recording.mutateAsync(settlement) });
   };
 
   return (
