@@ -7,7 +7,7 @@ import { fromRoot } from './paths';
 // Added here and not in the page's template, because Expo's dev server has no worker or icons.
 const HEAD = `<link rel="manifest" href="/manifest.json">
 <link rel="apple-touch-icon" href="/icon-192.png">
-<script src="/offline.js" defer></script>`;
+<script src="/offline.js" async></script>`;
 
 /** Writes the worker that serves an export's files offline. It changes whenever one of them does. */
 export async function writeServiceWorker(dir: string): Promise<void> {

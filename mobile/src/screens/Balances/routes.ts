@@ -11,23 +11,23 @@ export const balancesRoutes: Routes<BalancesParams> = {
   Balances: {
     path: 'balances',
     needs: 'house',
-    load: async () => (await import('./BalancesScreen')).BalancesScreen,
+    load: async () => (await import('./screens')).BalancesScreen,
   },
   Statement: {
     path: 'balances/:userId',
     needs: 'house',
-    load: async () => (await import('./StatementScreen')).StatementScreen,
+    load: async () => (await import('./screens')).StatementScreen,
   },
   PaymentEditor: {
     path: 'payments/new',
     needs: 'house',
     modal: true,
-    load: async () => (await import('./PaymentEditorScreen')).PaymentEditorScreen,
+    load: async () => (await import('./screens')).PaymentEditorScreen,
   },
   PaymentDetails: {
     path: 'settings/payment-details',
     needs: 'user',
     modal: true,
-    load: async () => (await import('./PaymentDetailsScreen')).PaymentDetailsScreen,
+    load: async () => (await import('./screens')).PaymentDetailsScreen,
   },
 };
