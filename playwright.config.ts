@@ -1,10 +1,12 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { chromiumOptions, PHONE } from './test/support/chromium';
 
 export default defineConfig({
   globalSetup: './test/support/buildOnce.ts',
   fullyParallel: true,
-  workers: 2,
+  // Each runs a real server with its pools; three fit PostgreSQL's default 100 connections.
+  workers: availableParallelism() > 3 ? 3 : 2,
   retries: 0,
   forbidOnly: Boolean(process.env.CI),
   timeout: 90_000,

@@ -17,10 +17,17 @@ export const checkPathParams: RequestHandler<Record<string, string>> = (req, _re
   next();
 };
 
-export function requireAccess(app: App, access: Exclude<Access, 'public'>): RequestHandler<Record<string, string>> {
+export function requireAccess(
+  app: App,
+  access: Exclude<Access, 'public'>,
+): RequestHandler<Record<string, string>> {
   const needsMembership = access === 'member' || access === 'admin';
   return async (req, res, next) => {
-    const { role, isEditor } = await confirmSession(app, claimsOf(res).sessionId, req.params.houseId);
+    const { role, isEditor } = await confirmSession(
+      app,
+      claimsOf(res).sessionId,
+      req.params.houseId,
+    );
     if (needsMembership && role === null) throw new AppError(404, 'house_not_found');
     if (access === 'admin' && role !== 'admin') throw new AppError(403, 'admin_only');
     if (access === 'editor' && !isEditor) throw new AppError(403, 'forbidden');

@@ -18,8 +18,19 @@ function answer(app: App, { endpoint, handle }: Route): RequestHandler {
         return change(tx);
       });
     const query = endpoint.query?.parse(req.query);
-    const body: unknown = endpoint.rawBody ? (req.body ?? Buffer.alloc(0)) : endpoint.body?.parse(req.body ?? {});
-    const result = await handle({ ...caller, app, req, res, params: req.params, query, body, write } as never);
+    const body: unknown = endpoint.rawBody
+      ? (req.body ?? Buffer.alloc(0))
+      : endpoint.body?.parse(req.body ?? {});
+    const result = await handle({
+      ...caller,
+      app,
+      req,
+      res,
+      params: req.params,
+      query,
+      body,
+      write,
+    } as never);
     if (!endpoint.responseType) res.json(result);
   };
 }
@@ -34,8 +45,16 @@ export function apiRouter(app: App): Router {
   });
   for (const route of allRoutes) {
     const { method, path, access } = route.endpoint;
-    const guards = access === 'public' ? [signedOut, checkPathParams] : [...signedIn, checkPathParams, requireAccess(app, access)];
-    router[method](path, ...(guards as RequestHandler[]), ...readBody(route.endpoint), answer(app, route));
+    const guards =
+      access === 'public'
+        ? [signedOut, checkPathParams]
+        : [...signedIn, checkPathParams, requireAccess(app, access)];
+    router[method](
+      path,
+      ...(guards as RequestHandler[]),
+      ...readBody(route.endpoint),
+      answer(app, route),
+    );
   }
   router.use(() => {
     throw new AppError(404, 'not_found');

@@ -8,10 +8,20 @@ export interface CallInput {
   headers?: Record<string, string>;
 }
 
-export function createClient(baseUrl: string, token?: string, defaultParams: Record<string, string> = {}) {
+export function createClient(
+  baseUrl: string,
+  token?: string,
+  defaultParams: Record<string, string> = {},
+) {
   /** Answers with whatever came back, refusals too. */
-  async function send(endpoint: Pick<Endpoint, 'method' | 'path' | 'rawBody'>, input: CallInput = {}) {
-    const url = new URL(`/api${fillPath(endpoint.path, { ...defaultParams, ...input.params })}`, baseUrl);
+  async function send(
+    endpoint: Pick<Endpoint, 'method' | 'path' | 'rawBody'>,
+    input: CallInput = {},
+  ) {
+    const url = new URL(
+      `/api${fillPath(endpoint.path, { ...defaultParams, ...input.params })}`,
+      baseUrl,
+    );
     for (const [name, value] of Object.entries(input.query ?? {})) {
       if (value !== undefined && value !== null) url.searchParams.set(name, String(value));
     }
@@ -27,7 +37,12 @@ export function createClient(baseUrl: string, token?: string, defaultParams: Rec
     });
     const bytes = Buffer.from(await response.arrayBuffer());
     const isJson = response.headers.get('content-type')?.includes('json');
-    return { status: response.status, headers: response.headers, bytes, body: isJson ? JSON.parse(bytes.toString()) : bytes.toString() };
+    return {
+      status: response.status,
+      headers: response.headers,
+      bytes,
+      body: isJson ? JSON.parse(bytes.toString()) : bytes.toString(),
+    };
   }
 
   /** Answers with the body, checked against its contract; a refusal throws `{status, code, …}`. */
@@ -35,7 +50,12 @@ export function createClient(baseUrl: string, token?: string, defaultParams: Rec
     const { status, body } = await send(endpoint, input);
     if (status >= 400) {
       const message = `${endpoint.method} ${endpoint.path}: ${status} ${JSON.stringify(body)}`;
-      throw Object.assign(new Error(message), { status, code: body.code, fields: body.fields, details: body.details });
+      throw Object.assign(new Error(message), {
+        status,
+        code: body.code,
+        fields: body.fields,
+        details: body.details,
+      });
     }
     return (endpoint.responseType ? body : endpoint.response.parse(body)) as ResponseOf<E>;
   }

@@ -18,7 +18,8 @@ export async function startInbox(port = 0) {
     closeTimeout: 100,
     onData(stream, session, done) {
       simpleParser(stream).then(({ subject = '', text = '' }) => {
-        for (const { address } of session.envelope.rcptTo) mails.push({ to: address, subject, text });
+        for (const { address } of session.envelope.rcptTo)
+          mails.push({ to: address, subject, text });
         arrivals.emit('mail');
         done();
       }, done);

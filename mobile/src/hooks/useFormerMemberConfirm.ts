@@ -24,14 +24,12 @@ export function useFormerMemberConfirm(): <Result>(
       return await call({});
     } catch (error) {
       if (!(error instanceof ApiError) || error.code !== 'former_member_net') throw error;
-      const moves = warningSchema
-        .parse(error.details)
-        .moves.map(({ userId, deltaMinor }) =>
-          t('common.fieldValue', {
-            label: nameOf(userId),
-            value: formatSignedMoney(deltaMinor, house.currency, currentLocale()),
-          }),
-        );
+      const moves = warningSchema.parse(error.details).moves.map(({ userId, deltaMinor }) =>
+        t('common.fieldValue', {
+          label: nameOf(userId),
+          value: formatSignedMoney(deltaMinor, house.currency, currentLocale()),
+        }),
+      );
       const confirmed = await confirm({
         title: t('expenses.former.title'),
         message: t('expenses.former.message', { moves: moves.join('\n') }),

@@ -1,11 +1,12 @@
 import type { ComponentType, ReactElement } from 'react';
 import { CrashBoundary } from '../components/crash/CrashBoundary';
 import { HouseGate } from '../components/sync/HouseGate';
-import { Backdrop } from '../components/ui/Backdrop';
 import { lazyComponent } from '../components/ui/lazyComponent';
 import { NotLoaded, type QueryStatus } from '../components/ui/Loaded';
 import { LongList } from '../components/ui/LongList';
 import { Screen } from '../components/ui/Screen';
+import { Skeleton } from '../components/ui/Skeleton';
+import { useHasLasted } from '../hooks/useHasLasted';
 import { t, useLanguage } from '../locales';
 import type { StackParams } from './index';
 import { routes } from './routes';
@@ -17,8 +18,12 @@ export interface ScreenEntry<Name> extends RouteDefinition {
   component: ComponentType;
 }
 
-function whileLoading(status: QueryStatus): ReactElement {
-  if (!status.error) return <Backdrop />;
+// A screen's code usually arrives at once, and a skeleton would only flash.
+const SKELETON_AFTER_MS = 400;
+
+function WhileLoading({ status }: { status: QueryStatus }): ReactElement {
+  const isSlow = useHasLasted(true, SKELETON_AFTER_MS);
+  if (!status.error) return <Screen>{isSlow && <Skeleton />}</Screen>;
   return (
     <Screen title={t('common.appName')}>
       <NotLoaded query={status} />
@@ -27,7 +32,7 @@ function whileLoading(status: QueryStatus): ReactElement {
 }
 
 function entry<Name>(name: Name, route: RouteDefinition, gated: boolean): ScreenEntry<Name> {
-  const Content = lazyComponent(route.load, whileLoading);
+  const Content = lazyComponent(route.load, (status) => <WhileLoading status={status} />);
   function RouteScreen(): ReactElement {
     // `t` is a plain function, so a new language shows by building the screen afresh.
     const content = <Content key={useLanguage()} />;

@@ -7,10 +7,10 @@ import { remindersTasks } from './reminders';
 import { upkeepTasks } from './upkeep';
 
 export const allTasks: Task[] = [
-...accountTasks,
-...photosTasks,
-...housesTasks,
-...notificationsTasks,
-...remindersTasks,
-...upkeepTasks,
+  ...accountTasks,
+  ...photosTasks,
+  ...housesTasks,
+  ...notificationsTasks,
+  ...remindersTasks,
+  ...upkeepTasks,
 ];

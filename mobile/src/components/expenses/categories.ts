@@ -29,5 +29,9 @@ export function categoryName(category: Category): string {
 }
 
 export function categoryOptions(): Option<Category>[] {
-  return CATEGORIES.map((value) => ({ value, label: categoryName(value), icon: CATEGORY_LOOKS[value].icon }));
+  return CATEGORIES.map((value) => ({
+    value,
+    label: categoryName(value),
+    icon: CATEGORY_LOOKS[value].icon,
+  }));
 }

@@ -2,7 +2,14 @@ import type { SplitInput } from '@evenhouse/core/contracts/expenses';
 import type { Member } from '@evenhouse/core/contracts/member';
 import { formatMoney, toAmountText } from '@evenhouse/core/money/formatMoney';
 import { parseAmount } from '@evenhouse/core/money/parseAmount';
-import { divideByWeight, isWeight, splitAmount, sum, type Share, type SplitMode } from '@evenhouse/core/money/split';
+import {
+  divideByWeight,
+  isWeight,
+  splitAmount,
+  sum,
+  type Share,
+  type SplitMode,
+} from '@evenhouse/core/money/split';
 import { currentLocale, t } from '../../locales';
 
 /** A split as it is being typed. Each mode keeps its own entries, so trying another loses nothing. */
@@ -36,12 +43,23 @@ export interface ResolvedSplit {
 
 type Entry = SplitInput['shares'][number] | { error: string } | null;
 
-export const EVERYONE_EQUALLY: SplitDraft = { mode: 'equal', ticked: null, amounts: {}, weights: {} };
+export const EVERYONE_EQUALLY: SplitDraft = {
+  mode: 'equal',
+  ticked: null,
+  amounts: {},
+  weights: {},
+};
 
 export function draftOf({ splitMode, shares }: SplitInput, currency: string): SplitDraft {
-  const draft: SplitDraft = { mode: splitMode, ticked: shares.map((share) => share.userId), amounts: {}, weights: {} };
+  const draft: SplitDraft = {
+    mode: splitMode,
+    ticked: shares.map((share) => share.userId),
+    amounts: {},
+    weights: {},
+  };
   for (const { userId, shareMinor, weight } of shares) {
-    if (splitMode === 'exact') draft.amounts[userId] = toAmountText(shareMinor ?? 0, currency, currentLocale());
+    if (splitMode === 'exact')
+      draft.amounts[userId] = toAmountText(shareMinor ?? 0, currency, currentLocale());
     if (splitMode === 'shares') draft.weights[userId] = String(weight);
   }
   return draft;
@@ -60,7 +78,11 @@ function readEntry(draft: SplitDraft, member: Member, currency: string): Entry {
   const { userId } = member;
   if (draft.mode === 'equal') return isTicked(draft, member) ? { userId } : null;
   if (draft.mode === 'exact') {
-    const share = parseAmount(draft.amounts[userId] ?? '', { currency, locale: currentLocale(), allowZero: true });
+    const share = parseAmount(draft.amounts[userId] ?? '', {
+      currency,
+      locale: currentLocale(),
+      allowZero: true,
+    });
     if (share.ok) return { userId, shareMinor: share.minor };
     return share.problem === 'amount_empty' ? null : { error: t(`errors.${share.problem}`) };
   }
@@ -71,7 +93,10 @@ function readEntry(draft: SplitDraft, member: Member, currency: string): Entry {
 }
 
 /** Reads a draft by the rules that the server applies, so what it shows is what gets stored. */
-export function resolveSplit(draft: SplitDraft, { amountMinor, currency, people }: SplitContext): ResolvedSplit {
+export function resolveSplit(
+  draft: SplitDraft,
+  { amountMinor, currency, people }: SplitContext,
+): ResolvedSplit {
   const input: SplitInput = { splitMode: draft.mode, shares: [] };
   const entryErrors: Record<string, string> = {};
   for (const member of people) {
@@ -82,22 +107,45 @@ export function resolveSplit(draft: SplitDraft, { amountMinor, currency, people 
 
   const assignedMinor = sum(input.shares.map((share) => share.shareMinor ?? 0));
   const leftMinor = draft.mode === 'exact' ? amountMinor - assignedMinor : 0;
-  const invalid = (problem: string): ResolvedSplit => ({ input, shares: [], problem, entryErrors, leftMinor });
+  const invalid = (problem: string): ResolvedSplit => ({
+    input,
+    shares: [],
+    problem,
+    entryErrors,
+    leftMinor,
+  });
 
   if (Object.keys(entryErrors).length > 0) return invalid(t('expenses.split.unreadable'));
   if (leftMinor !== 0) {
     const amount = formatMoney(Math.abs(leftMinor), currency, currentLocale());
     return invalid(t(leftMinor > 0 ? 'expenses.split.left' : 'expenses.split.over', { amount }));
   }
-  const split = splitAmount({ ...input, amountMinor }, people.map((member) => member.userId));
-  return split.ok ? { input, shares: split.shares, entryErrors, leftMinor } : invalid(t(`errors.${split.problem}`));
+  const split = splitAmount(
+    { ...input, amountMinor },
+    people.map((member) => member.userId),
+  );
+  return split.ok
+    ? { input, shares: split.shares, entryErrors, leftMinor }
+    : invalid(t(`errors.${split.problem}`));
 }
 
 /** The draft with what is left spread over those who have no amount yet, if there are both. */
-export function withRestShared(draft: SplitDraft, leftMinor: number, { currency, people }: SplitContext): SplitDraft | null {
-  const blank = people.filter((member) => isTicked(draft, member) && !draft.amounts[member.userId]?.trim());
+export function withRestShared(
+  draft: SplitDraft,
+  leftMinor: number,
+  { currency, people }: SplitContext,
+): SplitDraft | null {
+  const blank = people.filter(
+    (member) => isTicked(draft, member) && !draft.amounts[member.userId]?.trim(),
+  );
   if (leftMinor <= 0 || blank.length === 0) return null;
-  const parts = divideByWeight(leftMinor, blank.map(() => 1));
-  const filled = blank.map(({ userId }, index) => [userId, toAmountText(parts[index] ?? 0, currency, currentLocale())] as const);
+  const parts = divideByWeight(
+    leftMinor,
+    blank.map(() => 1),
+  );
+  const filled = blank.map(
+    ({ userId }, index) =>
+      [userId, toAmountText(parts[index] ?? 0, currency, currentLocale())] as const,
+  );
   return { ...draft, amounts: { ...draft.amounts, ...Object.fromEntries(filled) } };
 }

@@ -1,8 +1,9 @@
 import { useIsFetching } from '@tanstack/react-query';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { queryClient } from '../../api/queryClient';
 import { useClock } from '../../hooks/useClock';
+import { useHasLasted } from '../../hooks/useHasLasted';
 import { formatAgo, t } from '../../locales';
 import { useConnection } from '../../stores/connection';
 import { useStyles, type Theme } from '../../theme';
@@ -10,20 +11,6 @@ import { Icon } from '../ui/Icon';
 import { Label } from '../ui/Label';
 
 const SLOW_AFTER_MS = 2000;
-
-function useIsSlow(): boolean {
-  const fetching = useIsFetching() > 0;
-  const [slow, setSlow] = useState(false);
-  useEffect(() => {
-    if (!fetching) return undefined;
-    const timer = setTimeout(() => setSlow(true), SLOW_AFTER_MS);
-    return () => {
-      clearTimeout(timer);
-      setSlow(false);
-    };
-  }, [fetching]);
-  return slow;
-}
 
 /** The age of the oldest answer in use. */
 function lastSynced(now: Date): string {
@@ -51,7 +38,7 @@ function Banner({ offline }: { offline: boolean }): ReactElement {
 /** Says how old the screen is whenever the server is out of reach or slow to answer. */
 export function SyncStatus(): ReactElement | null {
   const reachable = useConnection((connection) => connection.reachable);
-  const slow = useIsSlow();
+  const slow = useHasLasted(useIsFetching() > 0, SLOW_AFTER_MS);
   return reachable && !slow ? null : <Banner offline={!reachable} />;
 }
 
