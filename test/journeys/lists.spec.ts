@@ -26,6 +26,9 @@ test('a live change fetches little of a deep list, and the rest as it is reached
   for (let n = 1; n <= 500; n++) shops[n] = await spend(ana, [ana], { title: `Shop ${n}` });
   const page = await open(ben, { house, viewport: { width: 390, height: 2000 } });
   await scrollTo(page, 'Shop 1');
+  // The list reports the reader's row a moment after a jump. A change that shows here proves it has.
+  await ana.call(deleteExpense, { params: { id: shops[1].id } });
+  await expect(expenseRow(page, 'Shop 1')).toHaveCount(0);
 
   let calls = 0;
   page.on('request', (request) => void (calls += Number(/api.*\/expenses/.test(request.url()))));
