@@ -4,6 +4,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { t } from '../../locales';
 import { useStyles, type Theme } from '../../theme';
 import { IconButton } from '../ui/IconButton';
+import { ListCell } from '../ui/ListCell';
 import { LongList } from '../ui/LongList';
 import type { ChatEntry, ChatRow } from './chatRows';
 import { HistoryEdge } from './HistoryEdge';
@@ -47,6 +48,7 @@ export function MessageList({
   return (
     <View style={styles.frame} onLayout={keepUp}>
       <LongList
+        CellRendererComponent={ListCell}
         ref={list}
         data={rows}
         renderItem={renderRow}

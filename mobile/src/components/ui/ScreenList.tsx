@@ -7,6 +7,7 @@ import { AddButton, type AddButtonProps } from './AddButton';
 import { Divider } from './Divider';
 import { listEntries, type ListEntry } from './listEntries';
 import { NotLoaded, type QueryStatus } from './Loaded';
+import { ListCell } from './ListCell';
 import { LongList } from './LongList';
 import { Notice } from './Notice';
 import { useContentPadding } from './ScrollBody';
@@ -96,6 +97,7 @@ export function ScreenList<Item>({
     <>
       {add && <AddButton {...add} />}
       <LongList
+        CellRendererComponent={ListCell}
         data={entries}
         renderItem={renderEntry}
         keyExtractor={(entry) => entry.key}
